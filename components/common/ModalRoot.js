@@ -1,0 +1,14 @@
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+/**
+ * Wraps the content of every `Modal`. A modal is a separate native window, so
+ * it needs its own gesture root.
+ */
+export const ModalRoot = ({ children }) => (
+  <GestureHandlerRootView style={styles.root}>
+    {children}
+  </GestureHandlerRootView>
+);
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

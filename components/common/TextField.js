@@ -1,0 +1,62 @@
+import { StyleSheet, TextInput, View } from 'react-native';
+import { colors, fonts, radii, spacing } from '../../theme';
+import { AppText } from './AppText';
+import { FieldError } from './FieldError';
+
+/** A labelled input. `counter` is shown opposite the label, such as "12/500". */
+export const TextField = ({
+  label,
+  counter,
+  error,
+  style,
+  inputStyle,
+  ...inputProps
+}) => (
+  <View style={[styles.field, style]}>
+    <View style={styles.labelRow}>
+      <AppText variant="caption" color="textSecondary" style={styles.label}>
+        {label}
+      </AppText>
+      {counter && (
+        <AppText variant="caption" color={error ? 'danger' : 'textMuted'}>
+          {counter}
+        </AppText>
+      )}
+    </View>
+    <TextInput
+      aria-label={label}
+      keyboardAppearance="dark"
+      maxFontSizeMultiplier={2}
+      placeholderTextColor={colors.textMuted}
+      selectionColor={colors.accent}
+      style={[
+        styles.input,
+        inputProps.multiline && styles.multilineInput,
+        error && styles.invalidInput,
+        inputStyle,
+      ]}
+      {...inputProps}
+    />
+    <FieldError message={error} />
+  </View>
+);
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.xs + 2 },
+  labelRow: { flexDirection: 'row', gap: spacing.sm },
+  label: { flex: 1 },
+  input: {
+    minHeight: 48,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.md,
+    borderRadius: radii.field,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surfaceRaised,
+    color: colors.textPrimary,
+    fontFamily: fonts.regular,
+    fontSize: 16,
+  },
+  multilineInput: { minHeight: 92, maxHeight: 180, textAlignVertical: 'top' },
+  invalidInput: { borderColor: colors.danger },
+});

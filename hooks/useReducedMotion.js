@@ -1,0 +1,22 @@
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/** Returns true while the system's Reduce Motion setting is on. */
+export const useReducedMotion = () => {
+  const [isReduced, setIsReduced] = useState(false);
+
+  useEffect(() => {
+    AccessibilityInfo.isReduceMotionEnabled().then(isEnabled => {
+      if (isEnabled) {
+        setIsReduced(true);
+      }
+    });
+    const subscription = AccessibilityInfo.addEventListener(
+      'reduceMotionChanged',
+      setIsReduced,
+    );
+    return () => subscription.remove();
+  }, []);
+
+  return isReduced;
+};
