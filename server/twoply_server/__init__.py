@@ -1,0 +1,1 @@
+"""HTTP API for the Twoply app. It never receives visit data."""
