@@ -1,0 +1,39 @@
+import { memo } from 'react';
+import { Circle, G, Path } from 'react-native-svg';
+import { Canvas } from './Canvas';
+import { CompanionFigure } from './companions/CompanionFigure';
+import { palette } from './palette';
+import { FloorShadow, Outlined, Sparkle } from './shapes';
+import { CalendarProp } from './spots/CalendarProp';
+import { ChartProp } from './spots/ChartProp';
+import { ErrorProp } from './spots/ErrorProp';
+
+/** A prop's origin is the centre of its base. It fits in 80 x 90 units. */
+const SPOTS = {
+  calendar: { Prop: CalendarProp, mood: 'idle' },
+  chart: { Prop: ChartProp, mood: 'sitting' },
+  error: { Prop: ErrorProp, mood: 'puzzled' },
+};
+
+/** The default companion with a prop, for empty and error states. */
+export const SpotIllustration = memo(({ name, size = 160 }) => {
+  const { Prop, mood } = SPOTS[name] ?? SPOTS.calendar;
+  return (
+    <Canvas width={size} viewBox="0 0 240 240">
+      <Path
+        d="M6 138C0 84 36 26 98 18C142 12 166 30 196 52C232 78 242 126 233 166C222 216 172 228 118 227C58 226 12 200 6 138Z"
+        fill="#3A523F"
+      />
+      <Sparkle x={62} y={52} scale={0.8} color={palette.mint} />
+      <Sparkle x={202} y={92} scale={0.6} />
+      <Circle cx={84} cy={38} r={2.4} fill={palette.green} />
+      <G transform="translate(-4 16) scale(0.96)">
+        <CompanionFigure mood={mood} />
+      </G>
+      <Outlined transform="translate(182 200) scale(0.96)">
+        <FloorShadow rx={40} ry={7} />
+        <Prop />
+      </Outlined>
+    </Canvas>
+  );
+});

@@ -1,0 +1,93 @@
+import { memo, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from '../../../hooks/useReducedMotion';
+import { radii } from '../../../theme';
+import { Canvas } from '../Canvas';
+import { Companion } from '../companions/Companion';
+import { CompanionButton } from '../companions/CompanionButton';
+import { getCompanionDesign } from '../companions/designs';
+import { classicRoom } from './classicRoom';
+import { computeSceneLayout, SCENE_WIDTH } from './sceneLayout';
+import { SpeechBubble } from './SpeechBubble';
+
+/**
+ * A room has a `backgroundColor`, a static `Scenery` SVG group in scene units
+ * (sceneLayout.js) and an `AnimatedProp` view drawn over it.
+ */
+const ROOMS = { classic: classicRoom };
+
+const INITIAL_SIZE = { width: SCENE_WIDTH, height: SCENE_WIDTH };
+
+/** Fills the box that `style` gives. `wall` is placed at the upper right. */
+export const RoomScene = memo(
+  ({
+    roomId = 'classic',
+    companionId,
+    mood,
+    speech,
+    isAnimated = false,
+    onCompanionPress,
+    wall,
+    style,
+  }) => {
+    const [size, setSize] = useState(INITIAL_SIZE);
+    const isMoving = !useReducedMotion() && isAnimated;
+    const { backgroundColor, Scenery, AnimatedProp } =
+      ROOMS[roomId] ?? classicRoom;
+    const companionTopY = getCompanionDesign(companionId).topY;
+    const hasWall = Boolean(wall);
+    const layout = useMemo(
+      () => computeSceneLayout({ ...size, companionTopY, hasWall }),
+      [size, companionTopY, hasWall],
+    );
+    const companionProps = {
+      companionId,
+      mood,
+      isAnimated,
+      size: layout.companionFrame.width,
+    };
+
+    const handleLayout = ({ nativeEvent }) => {
+      const { width, height } = nativeEvent.layout;
+      // A hidden screen reports an empty box.
+      if (width > 0 && height > 0) {
+        setSize({ width, height });
+      }
+    };
+
+    return (
+      <View
+        testID="room-scene"
+        style={[styles.scene, { backgroundColor }, style]}
+        onLayout={handleLayout}
+      >
+        <Canvas {...size} viewBox={layout.viewBox} style={styles.layer}>
+          <Scenery wallTop={layout.wallTop} />
+        </Canvas>
+        <AnimatedProp layout={layout} isAnimated={isMoving} />
+        {hasWall && (
+          <View style={[styles.layer, layout.wallFrame]}>{wall}</View>
+        )}
+        <View style={[styles.layer, layout.companionFrame]}>
+          {onCompanionPress ? (
+            <CompanionButton {...companionProps} onPress={onCompanionPress} />
+          ) : (
+            <Companion {...companionProps} />
+          )}
+        </View>
+        {speech ? (
+          <SpeechBubble
+            text={speech}
+            frame={layout.speechFrame}
+            pointerX={layout.speechPointerX}
+          />
+        ) : null}
+      </View>
+    );
+  },
+);
+
+const styles = StyleSheet.create({
+  scene: { borderRadius: radii.scene, overflow: 'hidden' },
+  layer: { position: 'absolute' },
+});

@@ -1,0 +1,69 @@
+import { memo } from 'react';
+import { Ellipse, G, Path } from 'react-native-svg';
+import { palette } from '../palette';
+import { Outlined } from '../shapes';
+import { ArchedWindow } from './props/ArchedWindow';
+import { PendantLamp } from './props/PendantLamp';
+import { PottedPlant } from './props/PottedPlant';
+import { RubberDuck } from './props/RubberDuck';
+import { Toilet } from './props/Toilet';
+import { TowelShelf } from './props/TowelShelf';
+import { FLOOR_Y } from './sceneLayout';
+import { Band, CheckeredFloor, StripedWall, TiledWall } from './surfaces';
+
+const TILE_TOP = 248;
+const SHELF_Y = 190;
+/** The shelf is drawn only where it fits below the wall slot. */
+const SHELF_MAX_WALL_TOP = 76;
+
+const BathMat = () => (
+  <G>
+    <Ellipse cx={168} cy={376} rx={92} ry={19} fill={palette.greenShade} />
+    <Ellipse cx={168} cy={373} rx={92} ry={19} fill="#86B592" />
+    <Ellipse
+      cx={168}
+      cy={373}
+      rx={81}
+      ry={14}
+      fill="none"
+      stroke={palette.paper}
+      strokeWidth={2}
+      strokeDasharray="5 6"
+      strokeLinecap="round"
+    />
+  </G>
+);
+
+const Scenery = memo(({ wallTop }) => {
+  const windowScale = Math.min(1.22, (TILE_TOP - 14 - wallTop) / 98);
+  const sillY = wallTop + 97 * windowScale;
+  return (
+    <G>
+      <StripedWall color="#F3E2C2" />
+      <TiledWall top={TILE_TOP} color="#A3CBAE" groutColor="#C3DFC8" />
+      <Band y={TILE_TOP} height={4} fill={palette.greenShade} opacity={0.3} />
+      <Band y={TILE_TOP - 8} height={8} fill={palette.paper} />
+      <Band y={FLOOR_Y - 9} height={9} fill={palette.greenShade} />
+      <CheckeredFloor color="#EBC89A" alternateColor="#DDB07E" />
+      <BathMat />
+      <Path
+        d={`M22 ${sillY}L${20 + 80 * windowScale} ${wallTop + 30}L270 400H110Z`}
+        fill="#FFFBE3"
+        opacity={0.2}
+      />
+      <Outlined width={2.4}>
+        <ArchedWindow x={22} y={wallTop} scale={windowScale} />
+        {wallTop <= SHELF_MAX_WALL_TOP && <TowelShelf x={292} y={SHELF_Y} />}
+        <Toilet x={294} y={348} />
+        <PottedPlant x={44} y={348} />
+        <RubberDuck x={300} y={386} />
+      </Outlined>
+    </G>
+  );
+});
+
+export const classicRoom = {
+  backgroundColor: '#F7EACF',
+  Scenery,
+  AnimatedProp: PendantLamp,
+};

@@ -1,0 +1,65 @@
+import { Ellipse, G, Path } from 'react-native-svg';
+import { palette } from './palette';
+
+export const OUTLINE_WIDTH = 3.4;
+
+/** Gives its children the outline stroke. They are unfilled by default. */
+export const Outlined = ({ width = OUTLINE_WIDTH, ...groupProps }) => (
+  <G
+    fill="none"
+    stroke={palette.outline}
+    strokeWidth={width}
+    strokeLinecap="round"
+    strokeLinejoin="round"
+    {...groupProps}
+  />
+);
+
+export const Line = ({ color, width, ...pathProps }) => (
+  <Path
+    fill="none"
+    stroke={color}
+    strokeWidth={width}
+    strokeLinecap="round"
+    strokeLinejoin="round"
+    {...pathProps}
+  />
+);
+
+/** A thick line with an outline, such as a limb or a rail. */
+export const OutlinedLine = ({
+  d,
+  color,
+  width,
+  outlineWidth = OUTLINE_WIDTH,
+}) => (
+  <G>
+    <Line d={d} color={palette.outline} width={width + 2 * outlineWidth} />
+    <Line d={d} color={color} width={width} />
+  </G>
+);
+
+/** Draws the fill of `d`, then `shadePath` and `children`, then the outline. */
+export const ShadedShape = ({ d, fill, shadePath, shade, children }) => (
+  <G>
+    <Path d={d} fill={fill} stroke="none" />
+    <Path d={shadePath} fill={shade} stroke="none" />
+    {children}
+    <Path d={d} fill="none" />
+  </G>
+);
+
+export const FloorShadow = ellipseProps => (
+  <Ellipse fill="#1C120C" opacity={0.2} stroke="none" {...ellipseProps} />
+);
+
+export const Sparkle = ({ x, y, scale = 1, color = palette.yellow }) => (
+  <Path
+    d="M0-8Q1.4-1.4 8 0Q1.4 1.4 0 8Q-1.4 1.4-8 0Q-1.4-1.4 0-8Z"
+    transform={`translate(${x} ${y}) scale(${scale})`}
+    fill={color}
+    stroke={color}
+    strokeWidth={1.5}
+    strokeLinejoin="round"
+  />
+);

@@ -1,0 +1,9 @@
+export const DEFAULT_COMPANION_ID = 'ply';
+
+export const COMPANIONS = {
+  ply: { name: 'Ply' },
+};
+
+/** Returns the companion's name, or the default's for an unknown id. */
+export const getCompanionName = companionId =>
+  (COMPANIONS[companionId] ?? COMPANIONS[DEFAULT_COMPANION_ID]).name;
