@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { Circle, G, Path } from 'react-native-svg';
+import { G, Path } from 'react-native-svg';
 import { Canvas } from './Canvas';
 import { Line, Outlined, ShadedShape } from './shapes';
 
@@ -31,31 +31,24 @@ const SeparateLumps = () =>
     </G>
   ));
 
-const LUMP_CENTERS = [
-  [84, 51],
-  [70, 43],
-  [69, 58],
-  [53, 41],
-  [52, 58],
-  [35, 43],
-  [34, 58],
-  [17, 51],
-];
-
 const LumpySausage = () => (
   <G transform="rotate(-28 50 50)">
-    {LUMP_CENTERS.map(([x, y]) => (
-      <G key={`${x} ${y}`} transform={`translate(${x} ${y})`}>
-        <Circle r={11.5} fill={HARD.fill} stroke="none" />
-        <Path
-          d="M11 3A11.5 11.5 0 0 1-9 7Q4 10 11 3Z"
-          fill={HARD.shade}
-          stroke="none"
-        />
-        <Circle r={11.5} />
-        <Line d="M-5-2q1-3 4-4" color={HARD.highlight} width={2.6} />
-      </G>
-    ))}
+    <ShadedShape
+      d="M15 39C17 28 31 28 35 35C40 26 53 27 56 34C62 27 75 29 77 37C88 33 97 43 93 52C96 62 85 69 77 64C73 73 60 73 56 66C50 74 38 73 35 66C28 72 16 69 15 62C2 60 2 41 15 39Z"
+      fill={HARD.fill}
+      shadePath="M93 52C96 62 85 69 77 64C73 73 60 73 56 66C50 74 38 73 35 66C28 72 16 69 15 62Q7 60 6 54Q12 58 18 56Q26 66 36 59Q46 68 56 59Q67 67 76 57Q87 61 93 52Z"
+      shade={HARD.shade}
+    >
+      <Path
+        d="M15 39q-1 9 7 11M35 35q4 9-3 15M56 34q4 9-3 15M77 37q2 8-5 12M35 66q-3-8 4-12M56 66q-3-8 4-12M77 64q-3-7 3-11"
+        strokeWidth={2.6}
+      />
+      <Line
+        d="M22 40q1-3 5-3M42 39q1-3 5-3M63 39q1-3 5-3M83 43l3 1"
+        color={HARD.highlight}
+        width={2.8}
+      />
+    </ShadedShape>
   </G>
 );
 
@@ -114,23 +107,34 @@ const SoftBlobs = () =>
     </G>
   ));
 
+const RAGGED_PIECES = [
+  'translate(47 40) rotate(8) scale(0.95)',
+  'translate(69 57) rotate(-12) scale(0.9)',
+  'translate(33 64) scale(1.15)',
+];
+
 const MushyPieces = () => (
   <G>
-    <ShadedShape
-      d="M13 70q-8-4-2-9q-3-7 6-8q-2-9 8-8q0-9 9-6q3-9 11-4q6-7 11 1q9-3 9 6q9-2 8 7q10-1 8 7q11 2 6 9q6 7-5 8q-2 8-11 4q-6 7-13 1q-8 6-13-1q-8 5-12-1q-9 4-11-2q-7 2-9-4Z"
-      fill={LOOSE.fill}
-      shadePath="M87 65q6 7-5 8q-2 8-11 4q-6 7-13 1q-8 6-13-1q-8 5-12-1q-9 4-11-2q-7 2-9-4Q52 76 87 65Z"
-      shade={LOOSE.shade}
-    >
-      <Path
-        d="M27 60q2-5 7-3q3-4 7-1M53 52q4-4 7 0q5-1 5 3M48 66q3-4 7-1q4-3 7 1"
-        strokeWidth={2.2}
-      />
-      <Line d="M36 47q3-4 7-4" color={LOOSE.highlight} width={3} />
-    </ShadedShape>
+    {RAGGED_PIECES.map(transform => (
+      <G key={transform} transform={transform}>
+        <ShadedShape
+          d="M-19 6q-7-4-1-8q-2-7 6-6q0-8 7-5q4-6 9-1q7-4 8 3q9-2 7 6q9 2 4 7q4 6-4 7q-1 7-8 3q-5 6-10 1q-7 4-9-2q-9 3-9-5Z"
+          fill={LOOSE.fill}
+          shadePath="M21 2q4 6-4 7q-1 7-8 3q-5 6-10 1q-7 4-9-2q-9 3-9-5Q2 10 21 2Z"
+          shade={LOOSE.shade}
+        >
+          <Line
+            d="M-11-2q1-4 5-3q2-3 5-2"
+            color={LOOSE.highlight}
+            width={2.6}
+          />
+        </ShadedShape>
+      </G>
+    ))}
     <G fill={LOOSE.fill} strokeWidth={2.6}>
-      <Path d="M73 33q-5-3 0-6q0-6 6-4q5-3 6 2q6 2 2 6q0 5-6 3q-5 4-8-1Z" />
-      <Path d="M14 34q-4-3 1-5q1-5 6-2q5-1 4 4q1 5-4 4q-4 3-7-1Z" />
+      <Path d="M76 33q-5-3 0-6q0-6 6-4q5-3 6 2q6 2 2 6q0 5-6 3q-5 4-8-1Z" />
+      <Path d="M11 38q-4-3 1-5q1-5 6-2q5-1 4 4q1 5-4 4q-4 3-7-1Z" />
+      <Path d="M62 84q-4-3 1-5q1-5 6-2q5-1 4 4q1 5-4 4q-4 3-7-1Z" />
     </G>
   </G>
 );

@@ -21,7 +21,7 @@ export const SpotIllustration = memo(({ name, size = 160 }) => {
   return (
     <Canvas width={size} viewBox="0 0 240 240">
       <Path
-        d="M6 138C0 84 36 26 98 18C142 12 166 30 196 52C232 78 242 126 233 166C222 216 172 228 118 227C58 226 12 200 6 138Z"
+        d="M4 136C2 72 48 20 116 18C184 16 234 62 237 132C240 198 192 229 120 229C52 229 6 198 4 136Z"
         fill="#3A523F"
       />
       <Sparkle x={62} y={52} scale={0.8} color={palette.mint} />

@@ -40,7 +40,7 @@ const MOUTHS = {
   laugh: <OpenMouth scale={1.3} />,
   smile: <Path d="M91 124q7 7.5 14 0" />,
   unsure: <Path d="M90 131q4-4 8-1.5t8-1.5" />,
-  tilted: <Path d="M92 131q6-4.5 13-3" />,
+  tilted: <Path d="M93 130q5-4 11-2" />,
   round: (
     <Ellipse
       cx={98}
@@ -55,7 +55,7 @@ const MOUTHS = {
 
 const BROWS = {
   worried: 'M68 101q8 0 14-5M128 101q-8 0-14-5',
-  raised: 'M70 101l13 1M112 98q7-7 15-1',
+  raised: 'M70 100q7 1 12-3M113 96q7-6 14 0',
 };
 
 export const Face = ({ expression: { eyes, mouth, brows }, isBlinking }) => {

@@ -2,26 +2,27 @@ import { G, Path } from 'react-native-svg';
 import { palette } from '../palette';
 import { Line, ShadedShape } from '../shapes';
 
-/** The loose end of the roll, with its second ply showing. */
+/** The loose end of the roll. Its folded corner shows the second ply. */
 const LooseSheet = () => (
   <G>
-    <Path
-      d="M146 76C170 92 168 124 190 148q-2 9-10 13l-36-8Z"
-      fill={palette.mint}
-    />
     <ShadedShape
-      d="M146 74C166 96 160 130 179 161l-9-1-4 8-8-4-6 7-12-8Z"
+      d="M146 74C172 88 170 120 187 146L172 166Q158 172 140 166Z"
       fill={palette.paper}
-      shadePath="M146 74C158 104 156 136 158 164l-6 7-12-8Z"
-      shade={palette.paperShade}
+      shadePath="M146 74C162 100 160 136 164 169Q152 170 140 166Z"
+      shade="#E4D5BB"
     >
       <Line
-        d="M153 116l9-3"
+        d="M153 108l15-4"
         color={palette.cardboard}
         width={1.8}
         strokeDasharray="1 4"
       />
     </ShadedShape>
+    <Path
+      d="M187 146Q183 160 172 166Q174 157 170 149Q179 150 187 146Z"
+      fill={palette.mint}
+      strokeWidth={3}
+    />
   </G>
 );
 

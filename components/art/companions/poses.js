@@ -15,7 +15,7 @@ export const HAPPY_EXPRESSION = { eyes: 'happy', mouth: 'laugh' };
 export const POSES = {
   idle: {
     expression: { eyes: 'open', mouth: 'grin' },
-    arms: 'M54 130Q36 126 31 108M146 128q13 5 16 18',
+    arms: 'M54 130Q36 126 31 108M146 122q10 3 14 13',
     transform: 'rotate(-2 100 170)',
   },
   sitting: {
@@ -26,7 +26,7 @@ export const POSES = {
   },
   longSit: {
     expression: { eyes: 'open', mouth: 'unsure', brows: 'worried' },
-    arms: 'M54 138Q36 142 30 129M146 130q11 6 13 19',
+    arms: 'M54 138Q36 142 30 129M146 122q10 3 14 13',
     Accessory: Hourglass,
   },
   celebrating: {
@@ -36,14 +36,14 @@ export const POSES = {
   },
   sleeping: {
     expression: { eyes: 'closed', mouth: 'round' },
-    arms: 'M54 134q-12 8-14 22M146 134q12 8 14 22',
+    arms: 'M54 128q-11 4-15 15M146 124q10 3 14 13',
     transform: 'translate(0 10) rotate(-4 100 170)',
     isSeated: true,
     Accessory: SleepMarks,
   },
   puzzled: {
     expression: { eyes: 'open', mouth: 'tilted', brows: 'raised' },
-    arms: 'M54 124C28 120 26 98 41 88M146 130q11 6 13 19',
+    arms: 'M54 134q-14 4-23-7M146 130q14 4 23-7',
     transform: 'rotate(-5 100 170)',
     Accessory: QuestionMark,
   },

@@ -5,12 +5,16 @@ import { AppText } from '../../common/AppText';
 const POINTER_SIZE = 14;
 const BORDER_WIDTH = 2;
 
-/** Rests on the bottom of `frame` and points down at `pointerX`. */
+/**
+ * Rests on the bottom of `frame` and points down at `pointerX`. Text taller
+ * than `frame` extends it downwards, so the scene never clips the first line.
+ */
 export const SpeechBubble = ({ text, frame, pointerX }) => {
+  const { height, ...position } = frame;
   const minWidth =
     2 * (Math.abs(pointerX - frame.width / 2) + radii.card + POINTER_SIZE);
   return (
-    <View style={[styles.frame, frame]}>
+    <View style={[styles.frame, position, { minHeight: height }]}>
       <View style={[styles.bubble, { minWidth }]}>
         <AppText
           variant="captionBold"
@@ -31,6 +35,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     alignItems: 'center',
     justifyContent: 'flex-end',
+    paddingTop: spacing.xs,
     pointerEvents: 'none',
   },
   bubble: {

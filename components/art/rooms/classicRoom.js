@@ -8,7 +8,7 @@ import { PottedPlant } from './props/PottedPlant';
 import { RubberDuck } from './props/RubberDuck';
 import { Toilet } from './props/Toilet';
 import { TowelShelf } from './props/TowelShelf';
-import { FLOOR_Y } from './sceneLayout';
+import { FLOOR_Y, MAX_WALL_TOP } from './sceneLayout';
 import { Band, CheckeredFloor, StripedWall, TiledWall } from './surfaces';
 
 const TILE_TOP = 248;
@@ -35,7 +35,7 @@ const BathMat = () => (
 );
 
 const Scenery = memo(({ wallTop }) => {
-  const windowScale = Math.min(1.22, (TILE_TOP - 14 - wallTop) / 98);
+  const windowScale = Math.min(1.22, 0.78 + (MAX_WALL_TOP - wallTop) / 240);
   const sillY = wallTop + 97 * windowScale;
   return (
     <G>
@@ -55,7 +55,7 @@ const Scenery = memo(({ wallTop }) => {
         <ArchedWindow x={22} y={wallTop} scale={windowScale} />
         {wallTop <= SHELF_MAX_WALL_TOP && <TowelShelf x={292} y={SHELF_Y} />}
         <Toilet x={294} y={348} />
-        <PottedPlant x={44} y={348} />
+        <PottedPlant x={40} y={356} />
         <RubberDuck x={300} y={386} />
       </Outlined>
     </G>

@@ -12,6 +12,11 @@ export const SCENE_BLEED = 350;
 export const FLOOR_Y = 322;
 
 const MIN_VISIBLE_HEIGHT = 270;
+const WALL_MARGIN = 12;
+
+/** The `wallTop` of the shortest scene. */
+export const MAX_WALL_TOP = SCENE_HEIGHT - MIN_VISIBLE_HEIGHT + WALL_MARGIN;
+
 const COMPANION = { centerX: 166, floorY: 374, minSize: 180, maxSize: 216 };
 const WALL_SLOT = { x: 236, width: 100, height: 78 };
 const SPEECH_MARGIN = 8;
@@ -30,7 +35,7 @@ export const computeSceneLayout = ({
   const originX = (SCENE_WIDTH - width / scale) / 2;
   const originY = SCENE_HEIGHT - height / scale;
   const extraHeight = height / scale - MIN_VISIBLE_HEIGHT;
-  const wallTop = originY + 12 + extraHeight * 0.2;
+  const wallTop = originY + WALL_MARGIN + extraHeight * 0.2;
 
   const toFrame = (x, y, frameWidth, frameHeight) => ({
     left: (x - originX) * scale,

@@ -3,7 +3,7 @@ import { palette } from '../../palette';
 import { FloorShadow, Line, ShadedShape } from '../../shapes';
 
 const LEAVES = [
-  { angle: -2, length: 34, color: '#4F9463' },
+  { angle: -2, length: 29, color: '#4F9463' },
   { angle: -24, length: 17, color: '#3F7D55' },
   { angle: 25, length: 19, color: '#3F7D55' },
   { angle: -38, length: -4, color: '#7DBB76' },
