@@ -65,9 +65,6 @@ export const RoomScene = memo(
           <Scenery wallTop={layout.wallTop} />
         </Canvas>
         <AnimatedProp layout={layout} isAnimated={isMoving} />
-        {hasWall && (
-          <View style={[styles.layer, layout.wallFrame]}>{wall}</View>
-        )}
         <View style={[styles.layer, layout.companionFrame]}>
           {onCompanionPress ? (
             <CompanionButton {...companionProps} onPress={onCompanionPress} />
@@ -75,6 +72,9 @@ export const RoomScene = memo(
             <Companion {...companionProps} />
           )}
         </View>
+        {hasWall && (
+          <View style={[styles.layer, layout.wallFrame]}>{wall}</View>
+        )}
         {speech ? (
           <SpeechBubble
             text={speech}
