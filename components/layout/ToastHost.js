@@ -1,0 +1,86 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDispatch, useSelector } from 'react-redux';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { selectToast, toastHidden } from '../../store/toastSlice';
+import { colors, radii, spacing } from '../../theme';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import { TextButton } from '../common/TextButton';
+
+const SHORT_DURATION_MS = 3500;
+const LONG_DURATION_MS = 8000;
+const TAB_BAR_CLEARANCE = 76;
+
+export const ToastHost = () => {
+  const dispatch = useDispatch();
+  const insets = useSafeAreaInsets();
+  const toast = useSelector(selectToast);
+  const isError = toast?.tone === 'error';
+  useAnnouncement(toast?.message);
+
+  useEffect(() => {
+    if (!toast) {
+      return;
+    }
+    const timerId = setTimeout(
+      () => dispatch(toastHidden()),
+      toast.button || isError ? LONG_DURATION_MS : SHORT_DURATION_MS,
+    );
+    return () => clearTimeout(timerId);
+  }, [dispatch, isError, toast]);
+
+  if (!toast) {
+    return null;
+  }
+
+  const handlePress = () => {
+    dispatch(toastHidden());
+    dispatch(toast.button.action);
+  };
+
+  return (
+    <View
+      role="alert"
+      style={[
+        styles.toast,
+        !toast.button && styles.passiveToast,
+        { bottom: insets.bottom + TAB_BAR_CLEARANCE },
+      ]}
+    >
+      <Icon
+        name={isError ? 'alert-circle' : 'check-circle'}
+        color={isError ? 'badge' : 'primary'}
+      />
+      <AppText variant="control" color="textOnLight" style={styles.message}>
+        {toast.message}
+      </AppText>
+      {toast.button && (
+        <TextButton
+          title={toast.button.title}
+          color="primary"
+          onPress={handlePress}
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  toast: {
+    position: 'absolute',
+    left: spacing.screen,
+    right: spacing.screen,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.card,
+    backgroundColor: colors.lightSurfaceRaised,
+    boxShadow: '0 4px 16px rgba(0, 0, 0, 0.5)',
+  },
+  passiveToast: { pointerEvents: 'none' },
+  message: { flex: 1, paddingVertical: spacing.md },
+});

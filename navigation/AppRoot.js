@@ -1,0 +1,22 @@
+import { ToastHost } from '../components/layout/ToastHost';
+import { useAppLifecycle } from '../hooks/useAppLifecycle';
+import { RecoveryScreen } from '../screens/RecoveryScreen';
+import { RootNavigator } from './RootNavigator';
+
+/** Shows the app once its storage is open, or the recovery screen. */
+export const AppRoot = () => {
+  const { status, errorMessage, retryLaunch } = useAppLifecycle();
+
+  if (status === 'loading') {
+    return null;
+  }
+  if (status === 'failed') {
+    return <RecoveryScreen message={errorMessage} onRetry={retryLaunch} />;
+  }
+  return (
+    <>
+      <RootNavigator />
+      <ToastHost />
+    </>
+  );
+};

@@ -1,0 +1,74 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../components/common/AppText';
+import { Icon } from '../components/common/Icon';
+import { Touchable } from '../components/common/Touchable';
+import { colors, fonts, spacing } from '../theme';
+
+export const TabBar = ({ state, descriptors, navigation, insets }) => {
+  const selectTab = route => {
+    navigation.emit({
+      type: 'tabPress',
+      target: route.key,
+      canPreventDefault: true,
+    });
+    navigation.navigate(route.name);
+  };
+
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map((route, index) => {
+        const isSelected = index === state.index;
+        const { icon, selectedIcon } = descriptors[route.key].options;
+        const color = isSelected ? 'textPrimary' : 'textOnPrimary';
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            label={route.name}
+            aria-selected={isSelected}
+            onPress={() => selectTab(route)}
+            style={styles.tab}
+          >
+            {isSelected && <View style={styles.indicator} />}
+            <Icon
+              name={isSelected ? selectedIcon : icon}
+              size={25}
+              color={color}
+            />
+            <AppText
+              variant="micro"
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.1}
+              style={[styles.label, isSelected && styles.selectedLabel]}
+            >
+              {route.name}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', backgroundColor: colors.primary },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingTop: spacing.sm + 2,
+    paddingBottom: spacing.xs + 2,
+  },
+  indicator: {
+    position: 'absolute',
+    top: 0,
+    width: 52,
+    height: 3,
+    borderBottomLeftRadius: 3,
+    borderBottomRightRadius: 3,
+    backgroundColor: colors.textPrimary,
+  },
+  label: { fontSize: 12, lineHeight: 16 },
+  selectedLabel: { fontFamily: fonts.bold },
+});

@@ -1,0 +1,17 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { BathroomScreen } from '../screens/BathroomScreen';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator();
+
+const renderTabBar = props => <TabBar {...props} />;
+
+export const TabNavigator = () => (
+  <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+    <Tab.Screen
+      name="Bathroom"
+      component={BathroomScreen}
+      options={{ icon: 'paper-roll-outline', selectedIcon: 'paper-roll' }}
+    />
+  </Tab.Navigator>
+);

@@ -1,0 +1,27 @@
+import { UserError } from '../../utils/errors';
+import { CREATE_VISIT_LOG } from './001_createVisitLog';
+
+// The schema version is the number of applied entries. Never edit a released one.
+const MIGRATIONS = [CREATE_VISIT_LOG];
+
+/** Applies the pending migrations, all or none. */
+export const migrateDatabase = async database => {
+  const [{ user_version: version }] = await database.query(
+    'PRAGMA user_version',
+  );
+  if (version > MIGRATIONS.length) {
+    throw new UserError(
+      'newer_database',
+      'Your records were saved by a newer version of Twoply. Update the app to open them.',
+    );
+  }
+  if (version === MIGRATIONS.length) {
+    return;
+  }
+  await database.runTransaction(async transaction => {
+    for (const statement of MIGRATIONS.slice(version).flat()) {
+      await transaction.query(statement);
+    }
+    await transaction.query(`PRAGMA user_version = ${MIGRATIONS.length}`);
+  });
+};

@@ -1,0 +1,3 @@
+import { TabScreen } from '../components/layout/TabScreen';
+
+export const BathroomScreen = () => <TabScreen title="Bathroom" />;

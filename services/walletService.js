@@ -1,0 +1,65 @@
+import { MAX_AWARDS_PER_DAY, ROLLS_PER_VISIT } from '../constants/rolls';
+import {
+  countAwards,
+  findLastAwardDate,
+  findRollTransaction,
+  insertRollTransactions,
+  readBalance,
+  walletRecord,
+} from '../repositories/rollRepository';
+import { getLocalDate } from '../utils/dates';
+import { logError } from '../utils/errors';
+
+/** The id is deterministic, so a retry, a restore or a sync counts it once. */
+export const createRollTransaction = (
+  locale,
+  { reason, refId, amount, at = Date.now() },
+) => ({
+  id: `${reason}:${refId}`,
+  amount,
+  reason,
+  refId,
+  at,
+  localDate: getLocalDate(locale, at),
+});
+
+/** Returns the rolls for the next visit on a day with `awardCount` awards. */
+export const getVisitAward = awardCount =>
+  awardCount < MAX_AWARDS_PER_DAY ? ROLLS_PER_VISIT : 0;
+
+/** Awards a visit at most once, within the daily cap. Returns its rolls. */
+export const awardVisit = async (transaction, locale, visitId, awardedAt) => {
+  const award = createRollTransaction(locale, {
+    reason: 'visit',
+    refId: visitId,
+    amount: ROLLS_PER_VISIT,
+    at: awardedAt,
+  });
+  if (await findRollTransaction(transaction, award.id)) {
+    return award.amount;
+  }
+  const amount = getVisitAward(await countAwards(transaction, award.localDate));
+  if (amount > 0) {
+    await insertRollTransactions(transaction, [award]);
+  }
+  return amount;
+};
+
+export const readCachedWallet = ({ keyValueStore }) =>
+  walletRecord.read(keyValueStore);
+
+/** Computes the wallet from the roll transactions and caches it. */
+export const loadWallet = async ({ database, keyValueStore, locale }) => {
+  const wallet = {
+    balance: await readBalance(database),
+    lastAwardDate: await findLastAwardDate(database),
+    awardsToday: await countAwards(database, getLocalDate(locale)),
+  };
+  try {
+    walletRecord.write(keyValueStore, wallet);
+  } catch (error) {
+    // The next launch recomputes a stale cache, so the caller need not fail.
+    logError('Caching the wallet', error);
+  }
+  return wallet;
+};

@@ -1,0 +1,43 @@
+import { openStorage } from '../services/launchService';
+import { getUserMessage, logError } from '../utils/errors';
+import { selectToday, updateClock } from './clockSlice';
+import { appForegrounded, appLaunched } from './events';
+import { launchFailed } from './launchSlice';
+import { settingsLoaded } from './settingsSlice';
+import { finishExpiredSession, loadSessions } from './visit/sessionThunks';
+import { refreshWallet, walletLoaded } from './walletSlice';
+
+export const launchApp = () => async (dispatch, _, platform) => {
+  try {
+    dispatch(updateClock());
+    const { settings, wallet } = await openStorage(platform);
+    dispatch(settingsLoaded(settings));
+    dispatch(walletLoaded(wallet));
+    await dispatch(loadSessions());
+    await dispatch(finishExpiredSession());
+    dispatch(appLaunched());
+    await dispatch(refreshWallet());
+  } catch (error) {
+    logError('Launch', error);
+    dispatch(launchFailed(getUserMessage(error, null)));
+  }
+};
+
+/** Applies the passage of time: a new day, and the limit on a running session. */
+export const advanceClock = () => async (dispatch, getState) => {
+  try {
+    const previousDate = selectToday(getState());
+    dispatch(updateClock());
+    if (selectToday(getState()) !== previousDate) {
+      await dispatch(refreshWallet());
+    }
+    await dispatch(finishExpiredSession());
+  } catch (error) {
+    logError('Advancing the clock', error);
+  }
+};
+
+export const resumeApp = () => async dispatch => {
+  await dispatch(advanceClock());
+  dispatch(appForegrounded());
+};

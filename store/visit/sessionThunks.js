@@ -1,0 +1,47 @@
+import * as sessionService from '../../services/visit/sessionService';
+import { sessionCancelled, sessionFinished, sessionStarted } from '../events';
+import {
+  selectRunningSession,
+  sessionDiscarded,
+  sessionsLoaded,
+} from './sessionSlice';
+
+export const loadSessions = () => async (dispatch, _, platform) => {
+  dispatch(sessionsLoaded(await sessionService.loadSessions(platform)));
+};
+
+/** `options` can give the session's `id` and `startedAt`. */
+export const startSession = options => async (dispatch, _, platform) => {
+  const session = await sessionService.startSession(platform, options);
+  if (session) {
+    dispatch(sessionStarted(session));
+  }
+};
+
+export const finishSession = finishedAt => async (dispatch, _, platform) => {
+  const session = await sessionService.finishSession(platform, finishedAt);
+  if (session) {
+    dispatch(sessionFinished(session));
+  }
+};
+
+export const finishExpiredSession = () => async (dispatch, getState) => {
+  const session = selectRunningSession(getState());
+  if (session && sessionService.hasExpired(session, Date.now())) {
+    await dispatch(finishSession());
+  }
+};
+
+export const cancelSession = () => async (dispatch, getState, platform) => {
+  const session = selectRunningSession(getState());
+  if (session) {
+    await sessionService.discardSession(platform, session.id);
+    dispatch(sessionCancelled(session));
+  }
+};
+
+export const discardUnsavedSession =
+  sessionId => async (dispatch, _, platform) => {
+    await sessionService.discardSession(platform, sessionId);
+    dispatch(sessionDiscarded(sessionId));
+  };

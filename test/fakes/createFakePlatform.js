@@ -1,0 +1,26 @@
+import { createFakeAppState } from './createFakeAppState';
+import { createFakeDatabase } from './createFakeDatabase';
+import { createFakeHaptics } from './createFakeHaptics';
+import { createFakeKeyValueStore } from './createFakeKeyValueStore';
+import { createFakeLinking } from './createFakeLinking';
+import { createFakeLocale } from './createFakeLocale';
+import { FakeDateTimeField } from './FakeDateTimeField';
+
+/** `SQL` is the initialised sql.js module. `overrides` replace whole adapters. */
+export const createFakePlatform = (SQL, overrides = {}) => ({
+  config: {
+    apiUrl: 'http://127.0.0.1:8000',
+    supportEmail: null,
+    privacyUrl: null,
+    termsUrl: null,
+    appVersion: '1.0.0',
+  },
+  appState: createFakeAppState(),
+  database: createFakeDatabase(SQL),
+  haptics: createFakeHaptics(),
+  keyValueStore: createFakeKeyValueStore(),
+  linking: createFakeLinking(),
+  locale: createFakeLocale(),
+  DateTimeField: FakeDateTimeField,
+  ...overrides,
+});
