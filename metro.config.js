@@ -1,11 +1,20 @@
+const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const UNWATCHED_DIRECTORIES = ['build', 'server'];
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+const toDirectoryPattern = name => {
+  const prefix = path.join(__dirname, name, path.sep);
+  return new RegExp(`^${prefix.replace(/[^\w/]/g, '\\$&')}`);
+};
+
+const defaultConfig = getDefaultConfig(__dirname);
+
+module.exports = mergeConfig(defaultConfig, {
+  resolver: {
+    blockList: [
+      defaultConfig.resolver.blockList,
+      UNWATCHED_DIRECTORIES.map(toDirectoryPattern),
+    ].flat(),
+  },
+});

@@ -1,0 +1,21 @@
+import { createSerializedDatabase } from '../utils/createSerializedDatabase';
+import { appState } from './appState';
+import { createConfig } from './createConfig';
+import { createKeyValueStore } from './createKeyValueStore';
+import { createSqliteDriver } from './createSqliteDriver';
+import { DateTimeField } from './DateTimeField';
+import { haptics } from './haptics';
+import { linking } from './linking';
+import { locale } from './locale';
+
+/** Assembles the device adapters. Storage opens on first use, not here. */
+export const createPlatform = () => ({
+  config: createConfig(),
+  database: createSerializedDatabase(createSqliteDriver()),
+  keyValueStore: createKeyValueStore(),
+  haptics,
+  locale,
+  appState,
+  linking,
+  DateTimeField,
+});
