@@ -17,13 +17,33 @@ const jsxPlugin = {
       : null,
 };
 
+const server = {
+  port: Number(process.env.PREVIEW_PORT ?? 5173),
+  strictPort: true,
+};
+
 export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
+  clearScreen: false,
   plugins: [jsxPlugin],
-  define: { global: 'globalThis', __DEV__: String(mode !== 'production') },
+  define: {
+    global: 'globalThis',
+    __DEV__: String(mode !== 'production'),
+    'import.meta.env.API_PORT': JSON.stringify(process.env.API_PORT ?? '8000'),
+  },
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
   optimizeDeps: {
+    // A dependency that is first discovered in the browser reloads the page,
+    // so every start rescans and the imports that JSX adds are listed.
+    force: true,
+    include: ['react/jsx-runtime', 'react/jsx-dev-runtime'],
     rolldownOptions: { resolve: { extensions }, moduleTypes: { '.js': 'jsx' } },
   },
-  server: { port: Number(process.env.PREVIEW_PORT ?? 5173), strictPort: true },
+  build: {
+    outDir: '../../build/preview',
+    emptyOutDir: true,
+    chunkSizeWarningLimit: Infinity,
+  },
+  server,
+  preview: server,
 }));

@@ -1,0 +1,37 @@
+import initSqlJs from 'sql.js';
+import sqlWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
+import { version } from '../../../package.json';
+import { createFakePlatform } from '../../../test/fakes/createFakePlatform';
+import { appState } from './appState';
+import { createPersistentDatabase } from './createPersistentDatabase';
+import { DateTimeField } from './DateTimeField';
+import { keyValueStore } from './keyValueStore';
+import { locale } from './locale';
+import { storageFaults } from './storageFaults';
+
+/** The fakes of the tests, with browser stand-ins where a browser can do more. */
+export const createPreviewPlatform = async () => {
+  const SQL = await initSqlJs({ locateFile: () => sqlWasmUrl });
+  const fakes = createFakePlatform(SQL);
+  return {
+    ...fakes,
+    config: {
+      ...fakes.config,
+      apiUrl: `http://127.0.0.1:${import.meta.env.API_PORT}`,
+      appVersion: version,
+    },
+    appState,
+    database: await createPersistentDatabase(SQL),
+    keyValueStore,
+    linking: {
+      ...fakes.linking,
+      openUrl: async url => {
+        await fakes.linking.openUrl(url);
+        window.open(url, '_blank', 'noopener');
+      },
+    },
+    locale,
+    DateTimeField,
+    storageFaults,
+  };
+};
