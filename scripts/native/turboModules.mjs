@@ -1,4 +1,4 @@
-import { readdirSync, rmSync } from 'node:fs';
+import { mkdirSync, readdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import {
   findCaptures,
@@ -14,27 +14,40 @@ const CODEGEN_DIRECTORY = 'build/codegen';
 const IOS_MODULE_DIRECTORY = 'ios/Twoply/Modules';
 const ANDROID_MODULE_DIRECTORY = 'android/app/src/main/java/app/twoply/modules';
 
-const runCodegen = () => {
+// Runs codegen's two stages directly: generate-codegen-artifacts.js would also
+// process every library, and it writes into node_modules.
+const runCodegen = ({ name, jsSrcsDir, android }) => {
   rmSync(resolvePath(CODEGEN_DIRECTORY), { recursive: true, force: true });
+  mkdirSync(resolvePath(CODEGEN_DIRECTORY), { recursive: true });
   for (const platform of ['ios', 'android']) {
+    const schemaPath = resolvePath(CODEGEN_DIRECTORY, `${platform}.json`);
     runCommand(process.execPath, [
-      'node_modules/react-native/scripts/generate-codegen-artifacts.js',
-      '--path=.',
-      `--targetPlatform=${platform}`,
-      `--outputPath=${CODEGEN_DIRECTORY}/${platform}`,
-      '--source=library',
+      'node_modules/@react-native/codegen/lib/cli/combine/combine-js-to-schema-cli.js',
+      `--platform=${platform}`,
+      schemaPath,
+      jsSrcsDir,
+    ]);
+    runCommand(process.execPath, [
+      'node_modules/react-native/scripts/generate-specs-cli.js',
+      `--platform=${platform}`,
+      `--schemaPath=${schemaPath}`,
+      `--outputDir=${resolvePath(CODEGEN_DIRECTORY, platform)}`,
+      `--libraryName=${name}`,
+      `--javaPackageName=${android.javaPackageName}`,
+      '--libraryType=modules',
     ]);
   }
 };
 
-const readGeneratedFile = fileName => {
-  const filePath = readdirSync(resolvePath(CODEGEN_DIRECTORY), {
+const readGeneratedFile = (platform, fileName) => {
+  const directory = resolvePath(CODEGEN_DIRECTORY, platform);
+  const filePath = readdirSync(directory, {
     recursive: true,
   }).find(candidate => path.basename(candidate) === fileName);
   if (!filePath) {
     throw new Error(`Codegen did not generate ${fileName}.`);
   }
-  return readText(path.join(CODEGEN_DIRECTORY, filePath));
+  return readText(path.join(directory, filePath));
 };
 
 /** Returns each instance method as "(type)selector:(type)", without whitespace. */
@@ -63,7 +76,7 @@ const IMPLEMENTATIONS = [
     excludedSuffix: 'Android',
     getPath: className => `${IOS_MODULE_DIRECTORY}/${className}.mm`,
     listExpectedMethods: (specName, codegenConfig) => {
-      const header = readGeneratedFile(`${codegenConfig.name}.h`);
+      const header = readGeneratedFile('ios', `${codegenConfig.name}.h`);
       const pattern = new RegExp(`@protocol ${specName}Spec\\b(.*?)@end`, 'gs');
       return listObjectiveCSignatures(findCaptures(header, pattern).join(''));
     },
@@ -77,7 +90,7 @@ const IMPLEMENTATIONS = [
     getPath: className => `${ANDROID_MODULE_DIRECTORY}/${className}.kt`,
     listExpectedMethods: specName =>
       listJvmSignatures(
-        readGeneratedFile(`${specName}Spec.java`),
+        readGeneratedFile('android', `${specName}Spec.java`),
         /abstract [^(;{]*?(\w+)\(([^)]*)\);/g,
       ),
     listImplementedMethods: source =>
@@ -114,7 +127,10 @@ const checkImplementation = (specName, implementation, codegenConfig) => {
 
 export const checkTurboModules = () => {
   const { codegenConfig } = readJson('package.json');
-  runCodegen();
+  if (!codegenConfig) {
+    return ['package.json has no codegenConfig.'];
+  }
+  runCodegen(codegenConfig);
   return listFiles(codegenConfig.jsSrcsDir, /\/Native\w+\.js$/)
     .map(specPath => path.parse(specPath).name)
     .flatMap(specName =>
