@@ -34,7 +34,7 @@ const collectProblems = check => {
 };
 
 for (const [name, check] of Object.entries(CHECKS)) {
-  const problems = collectProblems(check);
+  const problems = [...new Set(collectProblems(check))];
   console.log(`${problems.length === 0 ? 'PASS' : 'FAIL'} ${name}`);
   for (const problem of problems) {
     console.log(`  ${problem}`);
