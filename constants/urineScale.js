@@ -69,3 +69,6 @@ export const MAX_URINE_COLOUR = URINE_SHADES[URINE_SHADES.length - 1].value;
 /** Returns undefined when `value` is not on the scale. */
 export const getUrineShade = value =>
   URINE_SHADES.find(shade => shade.value === value);
+
+export const clampUrineColour = value =>
+  Math.min(MAX_URINE_COLOUR, Math.max(MIN_URINE_COLOUR, value));

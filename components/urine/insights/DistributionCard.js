@@ -1,0 +1,54 @@
+import { getUrineShade, LIGHT_BAND } from '../../../constants/urineScale';
+import { getBandLabel } from '../../../services/urine/readingText';
+import {
+  describeChange,
+  describeExcluded,
+  describeModes,
+  describeShortfall,
+  summarizeDistribution,
+} from '../../../services/urine/statisticsText';
+import { ChartCard } from '../../charts/ChartCard';
+import { ColumnChart } from '../../charts/ColumnChart';
+import { ScaleStrip } from '../ScaleStrip';
+import { UrineGuideButton } from '../UrineGuideButton';
+
+export const DistributionCard = ({ statistics, hydrationTipsOn }) => {
+  const cardProps = {
+    isLight: true,
+    title: 'Urine colour',
+    action: <UrineGuideButton color="primary" />,
+    footnote: describeExcluded(statistics),
+  };
+
+  if (!statistics.hasTrend) {
+    return (
+      <ChartCard
+        {...cardProps}
+        finding="Not enough readings for a trend yet"
+        details={[describeShortfall(statistics)]}
+      >
+        <ScaleStrip hydrationTipsOn={hydrationTipsOn} />
+      </ChartCard>
+    );
+  }
+
+  const bandLabel = getBandLabel(LIGHT_BAND, hydrationTipsOn).toLowerCase();
+  return (
+    <ChartCard
+      {...cardProps}
+      figure={`${statistics.lightPercent}%`}
+      finding={`in the ${bandLabel} range, ${LIGHT_BAND.minValue}–${LIGHT_BAND.maxValue}`}
+      details={[describeChange(statistics), describeModes(statistics)]}
+      summary={summarizeDistribution(statistics)}
+    >
+      <ColumnChart
+        isLight
+        columns={statistics.distribution.map(({ value, count }) => ({
+          label: String(value),
+          value: count,
+          color: getUrineShade(value).hex,
+        }))}
+      />
+    </ChartCard>
+  );
+};

@@ -1,0 +1,25 @@
+import { useSettings } from '../../../hooks/useSettings';
+import { useToday } from '../../../hooks/useToday';
+import { useGetUrineStatisticsQuery } from '../../../store/urine/urineApi';
+import { QueryContent } from '../../common/QueryContent';
+import { UrineTrendCards } from './UrineTrendCards';
+
+/** Loads and draws the urine trends of the `dayCount` days up to today. */
+export const UrineInsights = ({ dayCount, onDayPress }) => {
+  const { hydrationTipsOn } = useSettings();
+  const query = useGetUrineStatisticsQuery({ endDate: useToday(), dayCount });
+  return (
+    <QueryContent
+      query={query}
+      errorTitle="Your colour trends couldn’t be loaded"
+    >
+      {statistics => (
+        <UrineTrendCards
+          statistics={statistics}
+          hydrationTipsOn={hydrationTipsOn}
+          onDayPress={onDayPress}
+        />
+      )}
+    </QueryContent>
+  );
+};
