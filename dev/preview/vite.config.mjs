@@ -43,6 +43,8 @@ export default defineConfig(({ mode }) => ({
     outDir: '../../build/preview',
     emptyOutDir: true,
     chunkSizeWarningLimit: Infinity,
+    // Libraries' 'use client' directives have no meaning in the preview.
+    rolldownOptions: { checks: { moduleLevelDirective: false } },
   },
   server,
   preview: server,
