@@ -1,0 +1,83 @@
+// Renders the app icons and launch images from the companion's drawing.
+import path from 'node:path';
+import { chromium } from '@playwright/test';
+import { createServer } from 'vite';
+import playwrightConfig from '../playwright.config.mjs';
+
+const PROJECT_ROOT = path.resolve(import.meta.dirname, '..');
+const IOS_CATALOG = 'ios/Twoply/Images.xcassets';
+const ANDROID_RESOURCES = 'android/app/src/main/res';
+const ANDROID_SCALES = { mdpi: 1, hdpi: 1.5, xhdpi: 2, xxhdpi: 3, xxxhdpi: 4 };
+
+// A launcher mask can crop an adaptive icon to the central 66 of its 108 dp.
+const ADAPTIVE_EXTENT = 304;
+
+/** `props` are those of IconImage in icons/main.js. */
+const IMAGES = [
+  {
+    filePath: `${IOS_CATALOG}/AppIcon.appiconset/AppIcon.png`,
+    sizePx: 1024,
+    props: { extent: 200, backdrop: 'square', hasShadow: true },
+  },
+  ...[2, 3].map(scale => ({
+    filePath: `${IOS_CATALOG}/LaunchImage.imageset/LaunchImage@${scale}x.png`,
+    sizePx: 200 * scale,
+    props: { extent: 200, hasShadow: true },
+  })),
+  ...Object.entries(ANDROID_SCALES).flatMap(([density, scale]) => {
+    const prefix = `${ANDROID_RESOURCES}/mipmap-${density}/ic_launcher`;
+    return [
+      {
+        filePath: `${prefix}.png`,
+        sizePx: 48 * scale,
+        props: { extent: 210, backdrop: 'circle', hasShadow: true },
+      },
+      {
+        filePath: `${prefix}_foreground.png`,
+        sizePx: 108 * scale,
+        props: { extent: ADAPTIVE_EXTENT, hasShadow: true },
+      },
+      {
+        filePath: `${prefix}_monochrome.png`,
+        sizePx: 108 * scale,
+        props: {
+          extent: ADAPTIVE_EXTENT,
+          hasShadow: false,
+          isMonochrome: true,
+        },
+      },
+    ];
+  }),
+];
+
+const renderImage = async (page, baseUrl, { filePath, sizePx, props }) => {
+  const query = new URLSearchParams({ props: JSON.stringify(props) });
+  await page.setViewportSize({ width: sizePx, height: sizePx });
+  await page.goto(`${baseUrl}?${query}`);
+  await page.locator('svg').screenshot({
+    path: path.join(PROJECT_ROOT, filePath),
+    // The App Store rejects an icon that has an alpha channel.
+    omitBackground: props.backdrop !== 'square',
+  });
+  console.log(filePath);
+};
+
+const server = await createServer({
+  configFile: path.join(PROJECT_ROOT, 'dev/preview/vite.config.mjs'),
+  root: path.join(import.meta.dirname, 'icons'),
+  cacheDir: path.join(PROJECT_ROOT, 'build/icons'),
+  logLevel: 'warn',
+  server: { strictPort: false },
+});
+const browser = await chromium.launch(playwrightConfig.use.launchOptions);
+try {
+  await server.listen();
+  const page = await browser.newPage();
+  page.on('pageerror', error => console.error(error.message));
+  for (const image of IMAGES) {
+    await renderImage(page, server.resolvedUrls.local[0], image);
+  }
+} finally {
+  await browser.close();
+  await server.close();
+}
