@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { BathroomScreen } from '../screens/BathroomScreen';
+import { InsightsScreen } from '../screens/InsightsScreen';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator();
@@ -12,6 +13,11 @@ export const TabNavigator = () => (
       name="Bathroom"
       component={BathroomScreen}
       options={{ icon: 'paper-roll-outline', selectedIcon: 'paper-roll' }}
+    />
+    <Tab.Screen
+      name="Insights"
+      component={InsightsScreen}
+      options={{ icon: 'chart-box-outline', selectedIcon: 'chart-box' }}
     />
   </Tab.Navigator>
 );
