@@ -16,14 +16,18 @@ export const FEELINGS = [
   { value: 'urgent', label: 'Urgent' },
 ];
 
-export const SUGGESTED_SCROLLING_APPS = [
-  'Instagram',
-  'TikTok',
-  'YouTube',
-  'Reddit',
-  'News',
-  'Messages',
-];
+/** The form's preselected kind and its app chips before any visit is logged. */
+export const INITIAL_FORM_DEFAULTS = {
+  kind: 'stool',
+  scrollingApps: [
+    'Instagram',
+    'TikTok',
+    'YouTube',
+    'Reddit',
+    'News',
+    'Messages',
+  ],
+};
 
 export const includesStool = kind => kind !== 'urine';
 

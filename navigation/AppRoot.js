@@ -1,4 +1,5 @@
 import { ToastHost } from '../components/layout/ToastHost';
+import { LogVisitSheet } from '../components/visit/LogVisitSheet';
 import { useAppLifecycle } from '../hooks/useAppLifecycle';
 import { RecoveryScreen } from '../screens/RecoveryScreen';
 import { RootNavigator } from './RootNavigator';
@@ -16,6 +17,7 @@ export const AppRoot = () => {
   return (
     <>
       <RootNavigator />
+      <LogVisitSheet />
       <ToastHost />
     </>
   );

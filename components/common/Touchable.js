@@ -19,9 +19,9 @@ export const Touchable = ({
       disabled={disabled}
       style={({ pressed }) => [
         styles.base,
+        disabled && styles.disabled,
         style,
         pressed && styles.pressed,
-        disabled && styles.disabled,
       ]}
       {...pressableProps}
     />

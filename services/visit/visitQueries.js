@@ -1,4 +1,4 @@
-import { SUGGESTED_SCROLLING_APPS } from '../../constants/visit';
+import { INITIAL_FORM_DEFAULTS } from '../../constants/visit';
 import {
   countCurrentStreak,
   listVisitDays,
@@ -43,10 +43,10 @@ export const loadFormDefaults = async ({ database }) => {
   const lastVisit = await findLastCreatedVisit(database);
   const recentApps = await listRecentScrollingApps(database);
   return {
-    kind: lastVisit?.kind ?? 'stool',
+    kind: lastVisit?.kind ?? INITIAL_FORM_DEFAULTS.kind,
     scrollingApps: removeDuplicateNames([
       ...recentApps,
-      ...SUGGESTED_SCROLLING_APPS,
+      ...INITIAL_FORM_DEFAULTS.scrollingApps,
     ]).slice(0, MAX_SCROLLING_APP_CHIPS),
   };
 };

@@ -7,55 +7,78 @@ import {
   visitSaved,
 } from '../events';
 
-const removeUnsavedSession = (state, sessionId) => {
-  state.unsaved = state.unsaved.filter(({ id }) => id !== sessionId);
+const removeUnsavedDraft = (state, draftId) => {
+  state.unsavedDrafts = state.unsavedDrafts.filter(({ id }) => id !== draftId);
 };
 
-/** `openDraft` is the draft in the Log Visit sheet, or null while it is closed. */
+const initialState = {
+  running: null,
+  // Finished sessions, and untimed entries that were dismissed half filled in.
+  unsavedDrafts: [],
+  // The draft in the Log Visit sheet, or null while the sheet is closed.
+  openDraft: null,
+  // The payload of the latest `visitSaved`, to which the companion responds.
+  lastSave: null,
+};
+
 export const sessionSlice = createSlice({
   name: 'session',
-  initialState: { running: null, unsaved: [], openDraft: null },
+  initialState,
   reducers: {
     sessionsLoaded: (state, { payload: sessions }) => {
       state.running =
         sessions.find(session => session.state === 'running') ?? null;
-      state.unsaved = sessions.filter(session => session.state === 'finished');
-      if (state.unsaved.length > 0 && !state.running) {
-        state.openDraft ??= createSessionDraft(
-          state.unsaved[state.unsaved.length - 1],
-        );
-      }
+      state.unsavedDrafts = sessions
+        .filter(session => session.state === 'finished')
+        .map(createSessionDraft);
+      state.openDraft = state.running
+        ? null
+        : state.unsavedDrafts.at(-1) ?? null;
     },
-    sessionDiscarded: (state, { payload: sessionId }) =>
-      removeUnsavedSession(state, sessionId),
     draftOpened: (state, { payload }) => {
       state.openDraft = payload;
     },
     draftClosed: state => {
       state.openDraft = null;
     },
+    /** Closes the sheet and keeps the draft, with its `fields`, for later. */
+    draftPostponed: (state, { payload: draft }) => {
+      removeUnsavedDraft(state, draft.id);
+      state.unsavedDrafts.push(draft);
+      state.openDraft = null;
+    },
+    draftDiscarded: (state, { payload: draftId }) =>
+      removeUnsavedDraft(state, draftId),
   },
   extraReducers: builder =>
     builder
-      .addCase(sessionStarted, (state, { payload }) => {
-        state.running = payload;
+      .addCase(sessionStarted, (state, { payload: session }) => {
+        state.running = session;
       })
-      .addCase(sessionFinished, (state, { payload }) => {
+      .addCase(sessionFinished, (state, { payload: session }) => {
+        const draft = createSessionDraft(session);
         state.running = null;
-        state.unsaved.push(payload);
-        state.openDraft ??= createSessionDraft(payload);
+        state.unsavedDrafts.push(draft);
+        state.openDraft ??= draft;
       })
       .addCase(sessionCancelled, state => {
         state.running = null;
       })
-      .addCase(visitSaved, (state, { payload }) =>
-        removeUnsavedSession(state, payload.visit.id),
-      ),
+      .addCase(visitSaved, (state, { payload }) => {
+        removeUnsavedDraft(state, payload.visit.id);
+        state.lastSave = payload;
+      }),
 });
 
-export const { sessionsLoaded, sessionDiscarded, draftOpened, draftClosed } =
-  sessionSlice.actions;
+export const {
+  sessionsLoaded,
+  draftOpened,
+  draftClosed,
+  draftPostponed,
+  draftDiscarded,
+} = sessionSlice.actions;
 
 export const selectRunningSession = state => state.session.running;
-export const selectUnsavedSessions = state => state.session.unsaved;
+export const selectUnsavedDrafts = state => state.session.unsavedDrafts;
 export const selectOpenDraft = state => state.session.openDraft;
+export const selectLastSave = state => state.session.lastSave;

@@ -1,8 +1,8 @@
 import * as sessionService from '../../services/visit/sessionService';
 import { sessionCancelled, sessionFinished, sessionStarted } from '../events';
 import {
+  draftDiscarded,
   selectRunningSession,
-  sessionDiscarded,
   sessionsLoaded,
 } from './sessionSlice';
 
@@ -40,8 +40,7 @@ export const cancelSession = () => async (dispatch, getState, platform) => {
   }
 };
 
-export const discardUnsavedSession =
-  sessionId => async (dispatch, _, platform) => {
-    await sessionService.discardSession(platform, sessionId);
-    dispatch(sessionDiscarded(sessionId));
-  };
+export const discardDraft = draftId => async (dispatch, _, platform) => {
+  await sessionService.discardSession(platform, draftId);
+  dispatch(draftDiscarded(draftId));
+};

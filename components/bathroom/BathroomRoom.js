@@ -1,0 +1,23 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { useCompanionState } from '../../hooks/bathroom/useCompanionState';
+import { RoomScene } from '../art/rooms/RoomScene';
+
+export const BathroomRoom = () => {
+  const isFocused = useIsFocused();
+  const { mood, speech, handlePress } = useCompanionState();
+
+  return (
+    <RoomScene
+      mood={mood}
+      speech={speech}
+      isAnimated={isFocused}
+      onCompanionPress={handlePress}
+      style={styles.scene}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  scene: { flexGrow: 1, minHeight: 200 },
+});

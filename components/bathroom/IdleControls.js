@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { usePlatform } from '../../context/PlatformContext';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { createUntimedDraft } from '../../services/visit/visitDraft';
+import { draftOpened } from '../../store/visit/sessionSlice';
+import { startSession } from '../../store/visit/sessionThunks';
+import { spacing } from '../../theme';
+import { Button } from '../common/Button';
+import { FieldError } from '../common/FieldError';
+import { TextButton } from '../common/TextButton';
+
+export const IdleControls = () => {
+  const dispatch = useDispatch();
+  const { haptics, locale } = usePlatform();
+  const start = useAsyncAction(() => {
+    haptics.playSelection();
+    return dispatch(startSession());
+  }, 'The timer couldn’t start. Check that your phone has free space, then try again.');
+
+  return (
+    <>
+      <FieldError message={start.error} />
+      <Button size="large" title="Start" onPress={start.run} />
+      <View style={styles.links}>
+        <TextButton
+          title="Log without timer"
+          onPress={() => dispatch(draftOpened(createUntimedDraft(locale)))}
+        />
+      </View>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-around',
+    columnGap: spacing.lg,
+  },
+});

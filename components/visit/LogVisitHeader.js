@@ -1,0 +1,81 @@
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { useFormatters } from '../../hooks/useFormatters';
+import { colors, COMPACT_FONT_SCALE, radii, spacing } from '../../theme';
+import { formatDuration } from '../../utils/format';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import { IconButton } from '../common/IconButton';
+import { Touchable } from '../common/Touchable';
+
+export const LogVisitHeader = ({
+  control,
+  isTimingVisible,
+  onToggleTiming,
+  onClose,
+}) => {
+  const { formatStartTime } = useFormatters();
+  const [startedAt, utcOffsetMinutes, durationSec] = useWatch({
+    control,
+    name: ['startedAt', 'utcOffsetMinutes', 'durationSec'],
+  });
+  const startTime = formatStartTime({ startedAt, utcOffsetMinutes });
+  const summary =
+    durationSec > 0
+      ? `${startTime} · ${formatDuration(durationSec)}`
+      : startTime;
+
+  return (
+    <View style={styles.header}>
+      <AppText
+        variant="title"
+        role="heading"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.title}
+      >
+        Log visit
+      </AppText>
+      <Touchable
+        label={`Edit time and duration, ${summary}`}
+        aria-expanded={isTimingVisible}
+        onPress={onToggleTiming}
+        style={styles.timingButton}
+      >
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={styles.summary}
+        >
+          {summary}
+        </AppText>
+        <Icon
+          name={isTimingVisible ? 'chevron-up' : 'pencil'}
+          size={15}
+          color="link"
+        />
+      </Touchable>
+      <IconButton icon="close" label="Close Log visit" onPress={onClose} />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.screen,
+    paddingRight: spacing.sm,
+  },
+  title: { flexGrow: 1, flexShrink: 0, marginRight: spacing.sm },
+  timingButton: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs + 2,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surfaceRaised,
+  },
+  summary: { flexShrink: 1 },
+});

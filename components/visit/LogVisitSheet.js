@@ -1,0 +1,113 @@
+import { useRef, useState } from 'react';
+import { useSelector } from 'react-redux';
+import { MAX_AWARDS_PER_DAY } from '../../constants/rolls';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useFormDefaults } from '../../hooks/visit/useFormDefaults';
+import { useLogVisit } from '../../hooks/visit/useLogVisit';
+import { selectOpenDraft } from '../../store/visit/sessionSlice';
+import { AppText } from '../common/AppText';
+import { BottomSheet } from '../common/BottomSheet';
+import { ConfirmDialog } from '../common/ConfirmDialog';
+import { Notice } from '../common/Notice';
+import { TextButton } from '../common/TextButton';
+import { VisitForm } from './form/VisitForm';
+import { LogVisitHeader } from './LogVisitHeader';
+
+const DiscardButton = ({ onDiscard }) => {
+  const [isConfirming, setIsConfirming] = useState(false);
+  const discard = useAsyncAction(async () => {
+    await onDiscard();
+    setIsConfirming(false);
+  }, 'This visit couldn’t be discarded. Try again.');
+
+  return (
+    <>
+      <TextButton
+        title="Discard this visit"
+        color="textMuted"
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmDialog
+          isDestructive
+          title="Discard this visit?"
+          message="It won’t be added to your history."
+          confirmTitle="Discard"
+          cancelTitle="Keep it"
+          error={discard.error}
+          onConfirm={discard.run}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+};
+
+const NoAwardHint = ({ isBackfilled }) => (
+  <AppText variant="caption" color="textMuted" align="center">
+    {isBackfilled
+      ? 'Visits from an earlier day don’t earn rolls.'
+      : `Your first ${MAX_AWARDS_PER_DAY} visits each day earn rolls.`}
+  </AppText>
+);
+
+const DraftSheet = ({ draft, defaults }) => {
+  const sheetRef = useRef(null);
+  const closeSheet = () => sheetRef.current?.close();
+  const { form, award, isBackfilled, save, discard, handleClose } = useLogVisit(
+    {
+      draft,
+      defaultKind: defaults.kind,
+      closeSheet,
+    },
+  );
+  const [isTimingOpen, setIsTimingOpen] = useState(draft.needsReview);
+  const { errors } = form.formState;
+  if (!isTimingOpen && (errors.startedAt || errors.durationSec)) {
+    setIsTimingOpen(true);
+  }
+
+  return (
+    <BottomSheet ref={sheetRef} label="Log visit" onClose={handleClose}>
+      <LogVisitHeader
+        control={form.control}
+        isTimingVisible={isTimingOpen}
+        onToggleTiming={() => setIsTimingOpen(!isTimingOpen)}
+        onClose={closeSheet}
+      />
+      <VisitForm
+        form={form}
+        visitId={draft.id}
+        scrollingApps={defaults.scrollingApps}
+        isTimingVisible={isTimingOpen}
+        saveTitle={award > 0 ? `Save · +${award} rolls` : 'Save'}
+        onSave={save}
+        header={
+          draft.needsReview && (
+            <Notice
+              tone="warning"
+              title="Check the duration"
+              message="The timer was left running, so it stopped itself after 3 hours."
+            />
+          )
+        }
+        footer={
+          <>
+            {award === 0 && <NoAwardHint isBackfilled={isBackfilled} />}
+            <DiscardButton onDiscard={discard} />
+          </>
+        }
+      />
+    </BottomSheet>
+  );
+};
+
+/** Shows the open draft, over whichever screen is current. */
+export const LogVisitSheet = () => {
+  const draft = useSelector(selectOpenDraft);
+  const defaults = useFormDefaults();
+  return (
+    draft &&
+    defaults && <DraftSheet key={draft.id} draft={draft} defaults={defaults} />
+  );
+};
