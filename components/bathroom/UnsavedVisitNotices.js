@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useFormatters } from '../../hooks/useFormatters';
 import {
@@ -5,11 +6,10 @@ import {
   selectOpenDraft,
   selectUnsavedDrafts,
 } from '../../store/visit/sessionSlice';
+import { colors, spacing } from '../../theme';
 import { toLocalDate } from '../../utils/dates';
 import { Card } from '../common/Card';
 import { LinkRow } from '../common/LinkRow';
-import { StyleSheet } from 'react-native';
-import { colors, spacing } from '../../theme';
 
 export const UnsavedVisitNotices = () => {
   const dispatch = useDispatch();

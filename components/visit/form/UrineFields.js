@@ -3,7 +3,7 @@ import { toLocalDate } from '../../../utils/dates';
 import { UrineColourField } from '../../urine/UrineColourField';
 
 /** Connects the urine colour chart to the visit form. */
-export const UrineFields = ({ visitId, onDragChange }) => {
+export const UrineFields = ({ visitId }) => {
   const colour = useController({ name: 'urineColour' });
   const flags = useController({ name: 'urineFlags' });
   const bloodSeen = useController({ name: 'bloodSeen' });
@@ -24,7 +24,6 @@ export const UrineFields = ({ visitId, onDragChange }) => {
       onColourChange={colour.field.onChange}
       onFlagsChange={flags.field.onChange}
       onBloodSeenChange={bloodSeen.field.onChange}
-      onDragChange={onDragChange}
     />
   );
 };

@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { Controller, FormProvider, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -75,13 +74,6 @@ export const VisitForm = ({
     SAVE_FAILURE_MESSAGE,
   );
 
-  // Native props, because a drag across the vials must not re-render the form.
-  const setScrollLocked = useCallback(
-    isLocked =>
-      scrollRef.current?.setNativeProps?.({ scrollEnabled: !isLocked }),
-    [scrollRef],
-  );
-
   return (
     <FormProvider {...form}>
       <ScrollContent
@@ -111,7 +103,7 @@ export const VisitForm = ({
           )}
           {includesUrine(kind) && (
             <View ref={registerSection(['urineColour'])}>
-              <UrineFields visitId={visitId} onDragChange={setScrollLocked} />
+              <UrineFields visitId={visitId} />
             </View>
           )}
           <SymptomFields />
