@@ -38,7 +38,7 @@ export const TodayDrops = () => {
       >
         Today
       </AppText>
-      <View onLayout={measureWidth} style={styles.drops}>
+      <View testID="today-drops" onLayout={measureWidth} style={styles.drops}>
         {hiddenCount > 0 && (
           <AppText
             variant="micro"

@@ -35,9 +35,10 @@ export const describeModes = ({ modes }) =>
 export const describeExcluded = ({ excludedCount }) =>
   excludedCount === 0
     ? null
-    : `${formatReadingCount(
+    : `${formatCount(
         excludedCount,
-      )} left out, because a flagged tint hid the shade.`;
+        'flagged reading',
+      )} left out: a tint hid the shade.`;
 
 export const describeShortfall = ({ usableCount, dayCount }) =>
   `A trend needs ${MIN_TREND_READING_COUNT} usable readings, and the last ${dayCount} days have ${

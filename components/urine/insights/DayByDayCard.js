@@ -39,10 +39,12 @@ export const DayByDayCard = ({ statistics, onDayPress }) => {
       isLight
       title="Day by day"
       finding={describeDays(statistics)}
-      details={[
-        'One drop per visit, earliest at the top. Tap a day to open it.',
-      ]}
-      footnote={excludedCount > 0 && 'Dashed grey drops had a flagged tint.'}
+      details={['One drop per visit. Tap a day to open it.']}
+      footnote={
+        excludedCount > 0
+          ? 'Earliest at the top. Dashed drops had a tint.'
+          : 'Earliest at the top.'
+      }
     >
       {maxFirstIndex > 0 && (
         <View style={styles.pager}>

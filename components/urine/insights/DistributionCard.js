@@ -1,4 +1,4 @@
-import { getUrineShade, LIGHT_BAND } from '../../../constants/urineScale';
+import { LIGHT_BAND } from '../../../constants/urineScale';
 import { getBandLabel } from '../../../services/urine/readingText';
 import {
   describeChange,
@@ -8,9 +8,9 @@ import {
   summarizeDistribution,
 } from '../../../services/urine/statisticsText';
 import { ChartCard } from '../../charts/ChartCard';
-import { ColumnChart } from '../../charts/ColumnChart';
 import { ScaleStrip } from '../ScaleStrip';
 import { UrineGuideButton } from '../UrineGuideButton';
+import { DistributionChart } from './DistributionChart';
 
 export const DistributionCard = ({ statistics, hydrationTipsOn }) => {
   const cardProps = {
@@ -24,7 +24,7 @@ export const DistributionCard = ({ statistics, hydrationTipsOn }) => {
     return (
       <ChartCard
         {...cardProps}
-        finding="Not enough readings for a trend yet"
+        finding="Too few readings for a trend"
         details={[describeShortfall(statistics)]}
       >
         <ScaleStrip hydrationTipsOn={hydrationTipsOn} />
@@ -41,13 +41,9 @@ export const DistributionCard = ({ statistics, hydrationTipsOn }) => {
       details={[describeChange(statistics), describeModes(statistics)]}
       summary={summarizeDistribution(statistics)}
     >
-      <ColumnChart
-        isLight
-        columns={statistics.distribution.map(({ value, count }) => ({
-          label: String(value),
-          value: count,
-          color: getUrineShade(value).hex,
-        }))}
+      <DistributionChart
+        distribution={statistics.distribution}
+        hydrationTipsOn={hydrationTipsOn}
       />
     </ChartCard>
   );

@@ -11,8 +11,8 @@ const LIFT_DISTANCE = 9;
 // The liquid's box is centred on its surface, so that it tilts about the surface.
 const LIQUID_RADIUS = 70;
 const SURFACE_OFFSET = 16;
-const LIQUID_PATH = 'M0 70H52Q61 66.5 70 70T88 70H140V140H0Z';
-const GLASS_PATH = 'M1.5 2h29M4 2v60a12 12 0 0 0 24 0V2';
+const LIQUID_PATH = 'M0 70H52Q61 67.5 70 70T88 70H140V140H0Z';
+const GLASS_PATH = 'M2.5 2h27M4 2v60a12 12 0 0 0 24 0V2';
 const GLASS_COLOR = '#8A8A8A';
 
 const useVialAnimation = (isSelected, isMotionReduced) => {

@@ -3,8 +3,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { hasHiddenShade } from '../../../constants/urineFlags';
 import { getUrineShade, URINE_SHADES } from '../../../constants/urineScale';
 import { FLUID_LIMIT_NOTE } from '../../../constants/urineWording';
-import { usePlatform } from '../../../context/PlatformContext';
-import { useShadeDrag } from '../../../hooks/urine/useShadeDrag';
+import { useShadeSelection } from '../../../hooks/urine/useShadeSelection';
 import { useReducedMotion } from '../../../hooks/useReducedMotion';
 import {
   describeSelection,
@@ -30,20 +29,15 @@ export const VialPicker = ({
   hydrationTipsOn,
   onChange,
 }) => {
-  const { haptics } = usePlatform();
   const isMotionReduced = useReducedMotion();
-  const { draggedColour, gesture, measureStrip } = useShadeDrag({
-    colour,
-    onCommit: onChange,
-  });
+  const { draggedColour, gesture, measureStrip, selectShade } =
+    useShadeSelection({
+      colour,
+      onCommit: onChange,
+    });
   const shownColour = draggedColour ?? colour;
   const isShadeHidden = hasHiddenShade(flags);
   const showsHydration = hydrationTipsOn && !isShadeHidden;
-
-  const selectShade = value => {
-    haptics.playSelection();
-    onChange(value);
-  };
 
   return (
     <Card isLight style={styles.card}>

@@ -38,7 +38,7 @@ describe('a worked week', () => {
 
   test('reports the reading that a tint excludes', () => {
     expect(describeExcluded(statistics)).toBe(
-      '1 reading left out, because a flagged tint hid the shade.',
+      '1 flagged reading left out: a tint hid the shade.',
     );
   });
 

@@ -8,14 +8,15 @@ import { usePlatform } from '../../context/PlatformContext';
 import { useHorizontalPan } from './useHorizontalPan';
 
 /**
- * Tracks a drag across equal shade columns. `draggedColour` is null between
+ * Handles taps and drags on equal shade columns. `draggedColour` is null between
  * drags; `onCommit` runs once, on release, and not when the drag is cancelled.
  */
-export const useShadeDrag = ({ colour, onCommit }) => {
+export const useShadeSelection = ({ colour, onCommit }) => {
   const { haptics } = usePlatform();
   const [draggedColour, setDraggedColour] = useState(null);
   // Several gesture events can arrive between renders, so handlers read refs.
   const draggedColourRef = useRef(null);
+  const isReleasingRef = useRef(false);
   const stripWidthRef = useRef(0);
 
   const updateDrag = ({ x }) => {
@@ -36,6 +37,18 @@ export const useShadeDrag = ({ colour, onCommit }) => {
     }
     draggedColourRef.current = null;
     setDraggedColour(null);
+    isReleasingRef.current = true;
+    requestAnimationFrame(() => {
+      isReleasingRef.current = false;
+    });
+  };
+
+  const selectShade = value => {
+    // The release of a drag can also arrive as a press on its first column.
+    if (!isReleasingRef.current) {
+      haptics.playSelection();
+      onCommit(value);
+    }
   };
 
   const gesture = useHorizontalPan({
@@ -49,5 +62,5 @@ export const useShadeDrag = ({ colour, onCommit }) => {
     stripWidthRef.current = event.nativeEvent.layout.width;
   };
 
-  return { draggedColour, gesture, measureStrip };
+  return { draggedColour, gesture, measureStrip, selectShade };
 };
