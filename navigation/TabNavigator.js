@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { BathroomScreen } from '../screens/BathroomScreen';
+import { HistoryScreen } from '../screens/HistoryScreen';
 import { InsightsScreen } from '../screens/InsightsScreen';
 import { TabBar } from './TabBar';
 
@@ -13,6 +14,14 @@ export const TabNavigator = () => (
       name="Bathroom"
       component={BathroomScreen}
       options={{ icon: 'paper-roll-outline', selectedIcon: 'paper-roll' }}
+    />
+    <Tab.Screen
+      name="History"
+      component={HistoryScreen}
+      options={{
+        icon: 'calendar-month-outline',
+        selectedIcon: 'calendar-month',
+      }}
     />
     <Tab.Screen
       name="Insights"

@@ -1,0 +1,98 @@
+import { useCallback, useMemo } from 'react';
+import { SectionList, StyleSheet, View } from 'react-native';
+import { useListScroll } from '../../hooks/history/useListScroll';
+import { spacing } from '../../theme';
+import { formatMonth } from '../../utils/months';
+import { QueryContent } from '../common/QueryContent';
+import { StateMessage } from '../common/StateMessage';
+import { DayHeading } from './DayHeading';
+import { VisitRow } from './VisitRow';
+
+/** Headings and rows in the first render, whatever the month's visit count. */
+const INITIAL_ITEM_COUNT = 10;
+
+const createSections = (days = [], selectedDate) =>
+  days
+    .filter(day => !selectedDate || day.localDate === selectedDate)
+    .map(day => ({ key: day.localDate, data: day.visits }));
+
+/** The visits of `month` or of `selectedDate`, under `calendar`. `query` is the month's query result. */
+export const VisitList = ({
+  query,
+  month,
+  selectedDate,
+  calendar,
+  onOpenVisit,
+  onShowMonth,
+}) => {
+  const { listRef, onListLayout, onCalendarLayout } = useListScroll(
+    month,
+    selectedDate,
+  );
+  const days = query.isError ? undefined : query.currentData?.days;
+  const sections = useMemo(
+    () => createSections(days, selectedDate),
+    [days, selectedDate],
+  );
+  const renderItem = useCallback(
+    ({ item }) => <VisitRow visit={item} onPress={onOpenVisit} />,
+    [onOpenVisit],
+  );
+
+  const renderHeading = (localDate, visitCount) => (
+    <DayHeading
+      localDate={localDate}
+      visitCount={visitCount}
+      onShowMonth={selectedDate ? () => onShowMonth(month) : undefined}
+    />
+  );
+
+  const renderEmptyState = () => (
+    <>
+      {selectedDate && renderHeading(selectedDate, 0)}
+      <StateMessage
+        title={
+          selectedDate
+            ? 'No visits on this day'
+            : `No visits in ${formatMonth(month)}`
+        }
+        message="If you missed one, tap + to add it."
+      />
+    </>
+  );
+
+  return (
+    <SectionList
+      ref={listRef}
+      sections={sections}
+      renderItem={renderItem}
+      renderSectionHeader={({ section }) =>
+        renderHeading(section.key, section.data.length)
+      }
+      ListHeaderComponent={
+        <View onLayout={onCalendarLayout} style={styles.calendar}>
+          {calendar}
+        </View>
+      }
+      ListEmptyComponent={
+        <QueryContent
+          query={{ ...query, data: days }}
+          errorTitle="This month couldn’t be loaded"
+        >
+          {renderEmptyState}
+        </QueryContent>
+      }
+      stickySectionHeadersEnabled
+      initialNumToRender={INITIAL_ITEM_COUNT}
+      maxToRenderPerBatch={INITIAL_ITEM_COUNT}
+      windowSize={5}
+      onLayout={onListLayout}
+      contentContainerStyle={styles.content}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  calendar: { paddingBottom: spacing.sm },
+  content: { flexGrow: 1, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,47 @@
+import { SpotIllustration } from '../components/art/SpotIllustration';
+import { Button } from '../components/common/Button';
+import { QueryContent } from '../components/common/QueryContent';
+import { ScrollContent } from '../components/common/ScrollContent';
+import { StateMessage } from '../components/common/StateMessage';
+import { VisitActions } from '../components/history/VisitActions';
+import { VisitDetails } from '../components/history/VisitDetails';
+import { StackScreen } from '../components/layout/StackScreen';
+import { useVisitDetail } from '../hooks/history/useVisitDetail';
+
+export const VisitDetailScreen = ({ navigation, route }) => {
+  const { visitId } = route.params;
+  const { query, visit, deletion } = useVisitDetail(visitId);
+
+  if (!visit || query.isError) {
+    return (
+      <StackScreen title="Visit">
+        <ScrollContent>
+          <QueryContent
+            query={query}
+            errorTitle="This visit couldn’t be loaded"
+          >
+            {() => (
+              <StateMessage
+                art={<SpotIllustration name="error" />}
+                title="This visit isn’t here any more"
+                message="It has been deleted. Your other visits are in History."
+              >
+                <Button title="Go back" onPress={() => navigation.goBack()} />
+              </StateMessage>
+            )}
+          </QueryContent>
+        </ScrollContent>
+      </StackScreen>
+    );
+  }
+
+  return (
+    <StackScreen title="Visit">
+      <VisitDetails visit={visit} />
+      <VisitActions
+        deletion={deletion}
+        onEdit={() => navigation.navigate('EditVisit', { visitId })}
+      />
+    </StackScreen>
+  );
+};
