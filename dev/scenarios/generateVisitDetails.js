@@ -1,15 +1,21 @@
 import { MAX_URINE_COLOUR, MIN_URINE_COLOUR } from '../../constants/urineScale';
-import {
-  includesStool,
-  includesUrine,
-  SUGGESTED_SCROLLING_APPS,
-} from '../../constants/visit';
+import { includesStool, includesUrine } from '../../constants/visit';
 
 // A value's frequency in a list is its weight.
 const BRISTOL_VALUES = [
   ...Array(14).fill(4),
   ...Array(8).fill(3),
   ...[1, 2, 2, 2, 5, 5, 5, 5, 6, 6, 7],
+];
+const SCROLLING_APPS = [
+  'Instagram',
+  'Instagram',
+  'Instagram',
+  'Reddit',
+  'Reddit',
+  'News',
+  'YouTube',
+  'TikTok',
 ];
 const URINE_FLAG_VALUES = ['brightYellow', 'brightYellow', 'cloudy', 'foamy'];
 
@@ -46,9 +52,7 @@ const generateStool = random => {
     bristol,
     feeling: random.pickItem(feelings),
     note: random.nextBoolean(0.2) ? random.pickItem(notes) : '',
-    scrollingApp: isScrolling
-      ? random.pickItem(SUGGESTED_SCROLLING_APPS)
-      : null,
+    scrollingApp: isScrolling ? random.pickItem(SCROLLING_APPS) : null,
     durationSec:
       random.nextInteger(...durationRangeSec) + (isScrolling ? 90 : 0),
   };
