@@ -20,7 +20,11 @@ export const CalendarDay = memo(
         aria-selected={isSelected}
         disabled={isFuture && !day}
         onPress={() => onPress(localDate)}
-        style={[styles.cell, isSelected && styles.selectedCell]}
+        style={[
+          styles.cell,
+          isFuture && styles.futureCell,
+          isSelected && styles.selectedCell,
+        ]}
       >
         <View style={[styles.number, isToday && styles.todayNumber]}>
           <AppText
@@ -62,6 +66,8 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderColor: 'transparent',
   },
+  // Weeks that have not started take less height, which leaves more for the list.
+  futureCell: { minHeight: 30 },
   selectedCell: {
     borderColor: colors.link,
     backgroundColor: colors.primarySurface,

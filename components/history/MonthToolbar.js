@@ -37,7 +37,7 @@ export const MonthToolbar = ({
         style={styles.titleButton}
       >
         <AppText
-          variant="heading"
+          variant={isTitleShort ? 'label' : 'heading'}
           numberOfLines={1}
           adjustsFontSizeToFit
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}

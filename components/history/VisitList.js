@@ -71,7 +71,8 @@ export const VisitList = ({
       }
       ListHeaderComponent={
         <View onLayout={onCalendarLayout} style={styles.calendar}>
-          {calendar}
+          {/* An unmarked calendar would read as a month with no visits. */}
+          {!query.isError && calendar}
         </View>
       }
       ListEmptyComponent={

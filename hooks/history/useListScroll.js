@@ -1,8 +1,16 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useReducedMotion } from '../useReducedMotion';
 
 /** The height of a day heading and its first row. */
 const FIRST_ROW_HEIGHT = 150;
+
+/** Ignores the zero height that a hidden screen can report. */
+const createLayoutHandler = setHeight => event => {
+  const { height } = event.nativeEvent.layout;
+  if (height > 0) {
+    setHeight(height);
+  }
+};
 
 /**
  * Scrolls to the calendar when `month` changes. On a screen that the calendar
@@ -11,24 +19,21 @@ const FIRST_ROW_HEIGHT = 150;
 export const useListScroll = (month, selectedDate) => {
   const isMotionReduced = useReducedMotion();
   const listRef = useRef(null);
-  const heightsRef = useRef({ list: 0, calendar: 0 });
+  const [listHeight, setListHeight] = useState(Infinity);
+  const [calendarHeight, setCalendarHeight] = useState(0);
+  const offset = selectedDate
+    ? Math.max(0, calendarHeight + FIRST_ROW_HEIGHT - listHeight)
+    : 0;
 
   useEffect(() => {
-    const { list, calendar } = heightsRef.current;
-    const overflow = list > 0 ? calendar + FIRST_ROW_HEIGHT - list : 0;
-    listRef.current?.getScrollResponder()?.scrollTo({
-      y: selectedDate ? Math.max(0, overflow) : 0,
-      animated: !isMotionReduced,
-    });
-  }, [isMotionReduced, month, selectedDate]);
-
-  const createLayoutHandler = key => event => {
-    heightsRef.current[key] = event.nativeEvent.layout.height;
-  };
+    listRef.current
+      ?.getScrollResponder()
+      ?.scrollTo({ y: offset, animated: !isMotionReduced });
+  }, [isMotionReduced, month, offset, selectedDate]);
 
   return {
     listRef,
-    onListLayout: createLayoutHandler('list'),
-    onCalendarLayout: createLayoutHandler('calendar'),
+    onListLayout: createLayoutHandler(setListHeight),
+    onCalendarLayout: createLayoutHandler(setCalendarHeight),
   };
 };

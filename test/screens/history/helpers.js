@@ -1,0 +1,18 @@
+import { screen } from '@testing-library/react-native';
+import { createTestPlatform } from '../../helpers/createTestPlatform';
+import { press, renderApp } from '../../helpers/renderApp';
+import { seedVisits } from '../../helpers/visits';
+
+/** Launches the app with the given visits and opens the History tab. */
+export const openHistory = async (visitOptions, platformOptions) => {
+  const platform = await createTestPlatform(platformOptions);
+  await seedVisits(platform, visitOptions);
+  await renderApp(platform);
+  await press('History');
+  return platform;
+};
+
+export const queryRows = () => screen.queryAllByLabelText(/^Visit at /);
+
+export const queryMonthTitle = monthName =>
+  screen.queryByLabelText(`${monthName}, choose a month`);
