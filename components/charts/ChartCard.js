@@ -17,7 +17,7 @@ export const ChartCard = ({
   finding,
   details = [],
   summary,
-  footnote,
+  footnotes = [],
   isLight = false,
   children,
 }) => {
@@ -54,9 +54,9 @@ export const ChartCard = ({
       ) : (
         children
       )}
-      {footnote && (
+      {footnotes.length > 0 && (
         <AppText variant="caption" color={mutedColor}>
-          {footnote}
+          {footnotes.join(' ')}
         </AppText>
       )}
     </Card>

@@ -40,11 +40,11 @@ export const DayByDayCard = ({ statistics, onDayPress }) => {
       title="Day by day"
       finding={describeDays(statistics)}
       details={['One drop per visit. Tap a day to open it.']}
-      footnote={
+      footnotes={[
         excludedCount > 0
           ? 'Earliest at the top. Dashed drops had a tint.'
-          : 'Earliest at the top.'
-      }
+          : 'Earliest at the top.',
+      ]}
     >
       {maxFirstIndex > 0 && (
         <View style={styles.pager}>

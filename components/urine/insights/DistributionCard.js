@@ -1,4 +1,5 @@
 import { LIGHT_BAND } from '../../../constants/urineScale';
+import { FLUID_LIMIT_NOTE } from '../../../constants/urineWording';
 import { getBandLabel } from '../../../services/urine/readingText';
 import {
   describeChange,
@@ -17,7 +18,10 @@ export const DistributionCard = ({ statistics, hydrationTipsOn }) => {
     isLight: true,
     title: 'Urine colour',
     action: <UrineGuideButton color="primary" />,
-    footnote: describeExcluded(statistics),
+    footnotes: [
+      describeExcluded(statistics),
+      hydrationTipsOn && FLUID_LIMIT_NOTE,
+    ].filter(Boolean),
   };
 
   if (!statistics.hasTrend) {
@@ -37,7 +41,7 @@ export const DistributionCard = ({ statistics, hydrationTipsOn }) => {
     <ChartCard
       {...cardProps}
       figure={`${statistics.lightPercent}%`}
-      finding={`in the ${bandLabel} range, ${LIGHT_BAND.minValue}–${LIGHT_BAND.maxValue}`}
+      finding={`in the ${bandLabel} range`}
       details={[describeChange(statistics), describeModes(statistics)]}
       summary={summarizeDistribution(statistics)}
     >
