@@ -1,4 +1,5 @@
 import { ToastHost } from '../components/layout/ToastHost';
+import { LockCover } from '../components/security/LockCover';
 import { LogVisitSheet } from '../components/visit/LogVisitSheet';
 import { useAppLifecycle } from '../hooks/useAppLifecycle';
 import { RecoveryScreen } from '../screens/RecoveryScreen';
@@ -19,6 +20,7 @@ export const AppRoot = () => {
       <RootNavigator />
       <LogVisitSheet />
       <ToastHost />
+      <LockCover />
     </>
   );
 };

@@ -1,10 +1,20 @@
-import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DarkTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
+import { useSettings } from '../hooks/useSettings';
 import { AddPastVisitScreen } from '../screens/AddPastVisitScreen';
 import { EditVisitScreen } from '../screens/EditVisitScreen';
+import { MembershipScreen } from '../screens/MembershipScreen';
+import { OnboardingScreen } from '../screens/OnboardingScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
 import { VisitDetailScreen } from '../screens/VisitDetailScreen';
 import { colors } from '../theme';
 import { TabNavigator } from './TabNavigator';
+import { useScreenRequests } from './useScreenRequests';
 
 const Stack = createNativeStackNavigator();
 
@@ -18,13 +28,32 @@ const NAVIGATION_THEME = {
   },
 };
 
-export const RootNavigator = () => (
-  <NavigationContainer theme={NAVIGATION_THEME}>
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen name="AddPastVisit" component={AddPastVisitScreen} />
-      <Stack.Screen name="EditVisit" component={EditVisitScreen} />
-      <Stack.Screen name="VisitDetail" component={VisitDetailScreen} />
-    </Stack.Navigator>
-  </NavigationContainer>
-);
+export const RootNavigator = () => {
+  const navigationRef = useNavigationContainerRef();
+  const [isReady, setIsReady] = useState(false);
+  const { onboardingDone } = useSettings();
+  useScreenRequests(navigationRef, isReady && onboardingDone);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={NAVIGATION_THEME}
+      onReady={() => setIsReady(true)}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {onboardingDone ? (
+          <Stack.Group>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="AddPastVisit" component={AddPastVisitScreen} />
+            <Stack.Screen name="EditVisit" component={EditVisitScreen} />
+            <Stack.Screen name="VisitDetail" component={VisitDetailScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="Membership" component={MembershipScreen} />
+          </Stack.Group>
+        ) : (
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};

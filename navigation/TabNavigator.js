@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { BathroomScreen } from '../screens/BathroomScreen';
 import { HistoryScreen } from '../screens/HistoryScreen';
 import { InsightsScreen } from '../screens/InsightsScreen';
+import { ShopScreen } from '../screens/ShopScreen';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator();
@@ -27,6 +28,11 @@ export const TabNavigator = () => (
       name="Insights"
       component={InsightsScreen}
       options={{ icon: 'chart-box-outline', selectedIcon: 'chart-box' }}
+    />
+    <Tab.Screen
+      name="Shop"
+      component={ShopScreen}
+      options={{ icon: 'shopping-outline', selectedIcon: 'shopping' }}
     />
   </Tab.Navigator>
 );

@@ -1,5 +1,6 @@
 import { createSerializedDatabase } from '../utils/createSerializedDatabase';
 import { appState } from './appState';
+import { createBillingAdapters } from './billing';
 import { createConfig } from './createConfig';
 import { createKeyValueStore } from './createKeyValueStore';
 import { createSqliteDriver } from './createSqliteDriver';
@@ -7,6 +8,8 @@ import { DateTimeField } from './DateTimeField';
 import { haptics } from './haptics';
 import { linking } from './linking';
 import { locale } from './locale';
+import { createRemindersAdapters } from './reminders';
+import { createSecurityAdapters } from './security';
 
 /** Assembles the device adapters. Storage opens on first use, not here. */
 export const createPlatform = () => ({
@@ -18,4 +21,7 @@ export const createPlatform = () => ({
   appState,
   linking,
   DateTimeField,
+  ...createBillingAdapters(),
+  ...createRemindersAdapters(),
+  ...createSecurityAdapters(),
 });

@@ -5,25 +5,28 @@ import {
 } from '@reduxjs/toolkit';
 import { logError } from '../utils/errors';
 import { clockSlice } from './clockSlice';
+import { appReset } from './events';
+import { FEATURES } from './features';
 import { launchSlice } from './launchSlice';
 import { localApi } from './localApi';
+import { screenRequestSlice } from './screenRequestSlice';
 import { settingsSlice } from './settingsSlice';
 import { toastSlice } from './toastSlice';
-import { sessionSlice } from './visit/sessionSlice';
-import { registerVisitListeners } from './visit/visitThunks';
 import { walletSlice } from './walletSlice';
 
-const rootReducer = combineSlices(
+const combinedReducer = combineSlices(
   clockSlice,
   launchSlice,
   localApi,
-  sessionSlice,
+  screenRequestSlice,
   settingsSlice,
   toastSlice,
   walletSlice,
+  ...FEATURES.flatMap(feature => feature.slices ?? []),
 );
 
-const LISTENER_REGISTRATIONS = [registerVisitListeners];
+const rootReducer = (state, action) =>
+  combinedReducer(appReset.match(action) ? undefined : state, action);
 
 /** Thunks and listeners receive `platform` as their extra argument. */
 export const createStore = platform => {
@@ -31,8 +34,8 @@ export const createStore = platform => {
     extra: platform,
     onError: error => logError('A store listener', error),
   });
-  LISTENER_REGISTRATIONS.forEach(registerListeners =>
-    registerListeners(listenerMiddleware.startListening),
+  FEATURES.forEach(feature =>
+    feature.registerListeners?.(listenerMiddleware.startListening),
   );
 
   return configureStore({
@@ -44,6 +47,9 @@ export const createStore = platform => {
         serializableCheck: false,
       })
         .prepend(listenerMiddleware.middleware)
-        .concat(localApi.middleware),
+        .concat(
+          localApi.middleware,
+          FEATURES.flatMap(feature => feature.middleware ?? []),
+        ),
   });
 };

@@ -7,6 +7,9 @@ export const appLaunched = createAction('app/launched');
 export const appForegrounded = createAction('app/foregrounded');
 export const appBackgrounded = createAction('app/backgrounded');
 
+/** Storage was wiped. The whole state returns to its initial value. */
+export const appReset = createAction('app/reset');
+
 /** Visits, rolls or owned items were written. */
 export const recordsChanged = createAction('records/changed');
 

@@ -2,9 +2,10 @@ import { openStorage } from '../services/launchService';
 import { getUserMessage, logError } from '../utils/errors';
 import { selectToday, updateClock } from './clockSlice';
 import { appForegrounded, appLaunched } from './events';
+import { FEATURES } from './features';
 import { launchFailed } from './launchSlice';
 import { settingsLoaded } from './settingsSlice';
-import { finishExpiredSession, loadSessions } from './visit/sessionThunks';
+import { finishExpiredSession } from './visit/sessionThunks';
 import { refreshWallet, walletLoaded } from './walletSlice';
 
 export const launchApp = () => async (dispatch, _, platform) => {
@@ -13,7 +14,11 @@ export const launchApp = () => async (dispatch, _, platform) => {
     const { settings, wallet } = await openStorage(platform);
     dispatch(settingsLoaded(settings));
     dispatch(walletLoaded(wallet));
-    await dispatch(loadSessions());
+    for (const { loadState } of FEATURES) {
+      if (loadState) {
+        await dispatch(loadState());
+      }
+    }
     await dispatch(finishExpiredSession());
     dispatch(appLaunched());
     await dispatch(refreshWallet());

@@ -1,13 +1,15 @@
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { LockCover } from '../security/LockCover';
 
 /**
  * Wraps the content of every `Modal`. A modal is a separate native window, so
- * it needs its own gesture root.
+ * it needs its own gesture root and lock cover.
  */
 export const ModalRoot = ({ children }) => (
   <GestureHandlerRootView style={styles.root}>
     {children}
+    <LockCover />
   </GestureHandlerRootView>
 );
 

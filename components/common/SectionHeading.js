@@ -13,8 +13,13 @@ export const SectionHeading = ({ title, color, children }) => (
 );
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  title: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
   // The negative margin keeps 44 pt targets from making the heading taller.
   actions: {
     flexDirection: 'row',

@@ -66,6 +66,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingLeft: spacing.screen,
     paddingRight: spacing.sm,
+    paddingBottom: spacing.xs,
   },
   title: { flexGrow: 1, flexShrink: 0, marginRight: spacing.sm },
   timingButton: {

@@ -1,4 +1,5 @@
 import { migrateDatabase } from '../../repositories/migrations';
+import { saveSettings } from '../../services/settingsService';
 import { seedHistory } from './seedHistory';
 
 /** About three months. */
@@ -16,6 +17,7 @@ export const SCENARIOS = {
 /** Fills the empty storage of `platform` with a value of `SCENARIOS`. */
 export const seedScenario = async (platform, { history }) => {
   await migrateDatabase(platform.database);
+  saveSettings(platform, { onboardingDone: true });
   if (history) {
     await seedHistory(platform, history);
   }

@@ -1,3 +1,4 @@
+import { createBillingFakes } from './billing';
 import { createFakeAppState } from './createFakeAppState';
 import { createFakeDatabase } from './createFakeDatabase';
 import { createFakeHaptics } from './createFakeHaptics';
@@ -5,6 +6,8 @@ import { createFakeKeyValueStore } from './createFakeKeyValueStore';
 import { createFakeLinking } from './createFakeLinking';
 import { createFakeLocale } from './createFakeLocale';
 import { FakeDateTimeField } from './FakeDateTimeField';
+import { createRemindersFakes } from './reminders';
+import { createSecurityFakes } from './security';
 
 /** `SQL` is the initialised sql.js module. `overrides` replace whole adapters. */
 export const createFakePlatform = (SQL, overrides = {}) => ({
@@ -22,5 +25,8 @@ export const createFakePlatform = (SQL, overrides = {}) => ({
   linking: createFakeLinking(),
   locale: createFakeLocale(),
   DateTimeField: FakeDateTimeField,
+  ...createBillingFakes(),
+  ...createRemindersFakes(),
+  ...createSecurityFakes(),
   ...overrides,
 });

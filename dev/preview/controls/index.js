@@ -1,8 +1,17 @@
+import { BillingControl } from './BillingControl';
+import { RemindersControl } from './RemindersControl';
 import { ScenarioControl } from './ScenarioControl';
+import { SecurityControl } from './SecurityControl';
 import { StorageControl } from './StorageControl';
 
 /**
  * The sections of the control panel, in order. Each receives the app's
  * `platform` and `appWindow`, and is remounted when the app relaunches.
  */
-export const CONTROLS = [ScenarioControl, StorageControl];
+export const CONTROLS = [
+  ScenarioControl,
+  StorageControl,
+  BillingControl,
+  RemindersControl,
+  SecurityControl,
+];

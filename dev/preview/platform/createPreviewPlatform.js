@@ -3,10 +3,13 @@ import sqlWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 import { version } from '../../../package.json';
 import { createFakePlatform } from '../../../test/fakes/createFakePlatform';
 import { appState } from './appState';
+import { createBillingStandIns } from './billing';
 import { createPersistentDatabase } from './createPersistentDatabase';
 import { DateTimeField } from './DateTimeField';
 import { keyValueStore } from './keyValueStore';
 import { locale } from './locale';
+import { createRemindersStandIns } from './reminders';
+import { createSecurityStandIns } from './security';
 import { storageFaults } from './storageFaults';
 
 /** The fakes of the tests, with browser stand-ins where a browser can do more. */
@@ -33,5 +36,8 @@ export const createPreviewPlatform = async () => {
     locale,
     DateTimeField,
     storageFaults,
+    ...createBillingStandIns(fakes),
+    ...createRemindersStandIns(fakes),
+    ...createSecurityStandIns(fakes),
   };
 };

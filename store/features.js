@@ -1,0 +1,23 @@
+import { membershipFeature } from './membership';
+import { remindersFeature } from './reminders';
+import { securityFeature } from './security';
+import { shopFeature } from './shop';
+import { visitFeature } from './visit';
+
+/**
+ * Each feature's part in the store. Every property is optional:
+ * - `slices`: slices and RTK Query APIs.
+ * - `middleware`: an array of Redux middleware.
+ * - `registerListeners(startListening)`: adds its listeners.
+ * - `loadState`: a thunk creator that reads stored state before the first screen.
+ *   It must not use the network. If it throws, the recovery screen is shown.
+ * - `prepareReset`: a thunk creator that "Delete all data" awaits before it wipes
+ *   storage.
+ */
+export const FEATURES = [
+  visitFeature,
+  membershipFeature,
+  shopFeature,
+  remindersFeature,
+  securityFeature,
+];
