@@ -17,7 +17,7 @@ export const CalendarDay = memo(
     return (
       <Touchable
         label={getDayLabel({ localDate, day, isToday, isLoaded })}
-        aria-selected={isSelected}
+        accessibilityState={{ selected: isSelected }}
         disabled={isFuture && !day}
         onPress={() => onPress(localDate)}
         style={[

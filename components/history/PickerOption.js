@@ -11,7 +11,7 @@ export const PickerOption = ({
   ...touchableProps
 }) => (
   <Touchable
-    aria-selected={isSelected}
+    accessibilityState={{ selected: isSelected }}
     style={[styles.option, isSelected && styles.selectedOption]}
     {...touchableProps}
   >
