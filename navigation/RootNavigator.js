@@ -11,6 +11,7 @@ import { EditVisitScreen } from '../screens/EditVisitScreen';
 import { MembershipScreen } from '../screens/MembershipScreen';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
+import { ToiletsNearbyScreen } from '../screens/ToiletsNearbyScreen';
 import { VisitDetailScreen } from '../screens/VisitDetailScreen';
 import { colors } from '../theme';
 import { TabNavigator } from './TabNavigator';
@@ -49,6 +50,10 @@ export const RootNavigator = () => {
             <Stack.Screen name="VisitDetail" component={VisitDetailScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="Membership" component={MembershipScreen} />
+            <Stack.Screen
+              name="ToiletsNearby"
+              component={ToiletsNearbyScreen}
+            />
           </Stack.Group>
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />

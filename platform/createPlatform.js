@@ -10,6 +10,7 @@ import { linking } from './linking';
 import { locale } from './locale';
 import { createRemindersAdapters } from './reminders';
 import { createSecurityAdapters } from './security';
+import { createToiletsAdapters } from './toilets';
 
 /** Assembles the device adapters. Storage opens on first use, not here. */
 export const createPlatform = () => ({
@@ -24,4 +25,5 @@ export const createPlatform = () => ({
   ...createBillingAdapters(),
   ...createRemindersAdapters(),
   ...createSecurityAdapters(),
+  ...createToiletsAdapters(),
 });

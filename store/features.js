@@ -2,6 +2,7 @@ import { membershipFeature } from './membership';
 import { remindersFeature } from './reminders';
 import { securityFeature } from './security';
 import { shopFeature } from './shop';
+import { toiletsFeature } from './toilets';
 import { visitFeature } from './visit';
 
 /**
@@ -20,4 +21,5 @@ export const FEATURES = [
   shopFeature,
   remindersFeature,
   securityFeature,
+  toiletsFeature,
 ];

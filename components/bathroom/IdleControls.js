@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { usePlatform } from '../../context/PlatformContext';
@@ -12,6 +13,7 @@ import { TextButton } from '../common/TextButton';
 
 export const IdleControls = () => {
   const dispatch = useDispatch();
+  const navigation = useNavigation();
   const { haptics, locale } = usePlatform();
   const start = useAsyncAction(() => {
     haptics.playSelection();
@@ -27,6 +29,10 @@ export const IdleControls = () => {
           title="Log without timer"
           onPress={() => dispatch(draftOpened(createUntimedDraft(locale)))}
         />
+        <TextButton
+          title="Toilets nearby"
+          onPress={() => navigation.navigate('ToiletsNearby')}
+        />
       </View>
     </>
   );
@@ -36,7 +42,8 @@ const styles = StyleSheet.create({
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-around',
+    justifyContent: 'space-between',
     columnGap: spacing.lg,
+    paddingHorizontal: spacing.md,
   },
 });

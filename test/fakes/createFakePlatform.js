@@ -8,6 +8,7 @@ import { createFakeLocale } from './createFakeLocale';
 import { FakeDateTimeField } from './FakeDateTimeField';
 import { createRemindersFakes } from './reminders';
 import { createSecurityFakes } from './security';
+import { createToiletsFakes } from './toilets';
 
 /** `SQL` is the initialised sql.js module. `overrides` replace whole adapters. */
 export const createFakePlatform = (SQL, overrides = {}) => ({
@@ -28,5 +29,6 @@ export const createFakePlatform = (SQL, overrides = {}) => ({
   ...createBillingFakes(),
   ...createRemindersFakes(),
   ...createSecurityFakes(),
+  ...createToiletsFakes(),
   ...overrides,
 });

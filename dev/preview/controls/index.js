@@ -3,6 +3,7 @@ import { RemindersControl } from './RemindersControl';
 import { ScenarioControl } from './ScenarioControl';
 import { SecurityControl } from './SecurityControl';
 import { StorageControl } from './StorageControl';
+import { ToiletsControl } from './ToiletsControl';
 
 /**
  * The sections of the control panel, in order. Each receives the app's
@@ -14,4 +15,5 @@ export const CONTROLS = [
   BillingControl,
   RemindersControl,
   SecurityControl,
+  ToiletsControl,
 ];

@@ -11,6 +11,7 @@ import { locale } from './locale';
 import { createRemindersStandIns } from './reminders';
 import { createSecurityStandIns } from './security';
 import { storageFaults } from './storageFaults';
+import { createToiletsStandIns } from './toilets';
 
 /** The fakes of the tests, with browser stand-ins where a browser can do more. */
 export const createPreviewPlatform = async () => {
@@ -39,5 +40,6 @@ export const createPreviewPlatform = async () => {
     ...createBillingStandIns(fakes),
     ...createRemindersStandIns(fakes),
     ...createSecurityStandIns(fakes),
+    ...createToiletsStandIns(fakes),
   };
 };
