@@ -7,10 +7,13 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { useSettings } from '../hooks/useSettings';
 import { AddPastVisitScreen } from '../screens/AddPastVisitScreen';
+import { DisclaimerScreen } from '../screens/DisclaimerScreen';
 import { EditVisitScreen } from '../screens/EditVisitScreen';
 import { MembershipScreen } from '../screens/MembershipScreen';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
+import { PrivacyScreen } from '../screens/PrivacyScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
+import { SourcesScreen } from '../screens/SourcesScreen';
 import { ToiletsNearbyScreen } from '../screens/ToiletsNearbyScreen';
 import { VisitDetailScreen } from '../screens/VisitDetailScreen';
 import { colors } from '../theme';
@@ -49,6 +52,9 @@ export const RootNavigator = () => {
             <Stack.Screen name="EditVisit" component={EditVisitScreen} />
             <Stack.Screen name="VisitDetail" component={VisitDetailScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="Privacy" component={PrivacyScreen} />
+            <Stack.Screen name="Disclaimer" component={DisclaimerScreen} />
+            <Stack.Screen name="Sources" component={SourcesScreen} />
             <Stack.Screen name="Membership" component={MembershipScreen} />
             <Stack.Screen
               name="ToiletsNearby"

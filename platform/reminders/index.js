@@ -1,1 +1,5 @@
-export const createRemindersAdapters = () => ({});
+import { createNotifications } from './createNotifications';
+
+export const createRemindersAdapters = () => ({
+  notifications: createNotifications(),
+});

@@ -1,1 +1,3 @@
-export const createSecurityAdapters = () => ({});
+import { secureStore } from './secureStore';
+
+export const createSecurityAdapters = () => ({ secureStore });

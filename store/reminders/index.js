@@ -1,1 +1,3 @@
-export const remindersFeature = {};
+import { remindersSlice } from './remindersSlice';
+
+export const remindersFeature = { slices: [remindersSlice] };

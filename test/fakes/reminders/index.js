@@ -1,1 +1,5 @@
-export const createRemindersFakes = () => ({});
+import { createFakeNotifications } from './createFakeNotifications';
+
+export const createRemindersFakes = () => ({
+  notifications: createFakeNotifications(),
+});

@@ -1,1 +1,5 @@
-export const createSecurityFakes = () => ({});
+import { createFakeSecureStore } from './createFakeSecureStore';
+
+export const createSecurityFakes = () => ({
+  secureStore: createFakeSecureStore(),
+});

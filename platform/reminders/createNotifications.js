@@ -1,0 +1,88 @@
+import notifee, {
+  AlarmType,
+  AndroidImportance,
+  AndroidNotificationSetting,
+  AuthorizationStatus,
+  EventType,
+  TriggerType,
+} from '@notifee/react-native';
+import { Platform } from 'react-native';
+import { REMINDER_CHANNEL } from '../../constants/reminders';
+import { createBufferedEmitter } from '../../utils/createBufferedEmitter';
+import { logError } from '../../utils/errors';
+import { addNotifeeEventHandler } from './notifeeEvents';
+
+const isAuthorized = ({ authorizationStatus }) =>
+  authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+
+const canScheduleExactly = async () => {
+  const { android } = await notifee.getNotificationSettings();
+  return android?.alarm !== AndroidNotificationSetting.DISABLED;
+};
+
+const scheduleNotification = async ({ id, title, body, timestamp }) => {
+  await notifee.createChannel({
+    ...REMINDER_CHANNEL,
+    importance: AndroidImportance.HIGH,
+    sound: 'default',
+  });
+  // Android drops an exact alarm that the user has not allowed.
+  const alarmType = (await canScheduleExactly())
+    ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+    : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
+  await notifee.createTriggerNotification(
+    {
+      id,
+      title,
+      body,
+      android: {
+        channelId: REMINDER_CHANNEL.id,
+        smallIcon: 'ic_notification',
+        pressAction: { id: 'default', launchActivity: 'default' },
+      },
+      ios: { sound: 'default' },
+    },
+    {
+      type: TriggerType.TIMESTAMP,
+      timestamp,
+      alarmManager: { type: alarmType },
+    },
+  );
+};
+
+/** Local notifications. docs/reminders.md describes each method. */
+export const createNotifications = () => {
+  const tapEmitter = createBufferedEmitter();
+
+  addNotifeeEventHandler(({ type, detail }) => {
+    if (type === EventType.PRESS && detail.notification) {
+      tapEmitter.emit({ id: detail.notification.id });
+    }
+  });
+
+  // iOS reports the tap that launched the app as a PRESS event.
+  const emitLaunchTap = async () => {
+    const launch =
+      Platform.OS === 'android' && (await notifee.getInitialNotification());
+    if (launch) {
+      tapEmitter.emit({ id: launch.notification.id });
+    }
+  };
+
+  return {
+    hasPermission: async () =>
+      isAuthorized(await notifee.getNotificationSettings()),
+    requestPermission: async () =>
+      isAuthorized(await notifee.requestPermission()),
+    schedule: scheduleNotification,
+    cancel: id => notifee.cancelNotification(id),
+    cancelAll: () => notifee.cancelAllNotifications(),
+    listScheduledIds: () => notifee.getTriggerNotificationIds(),
+    canScheduleExactly,
+    openExactAlarmSettings: () => notifee.openAlarmPermissionSettings(),
+    subscribeToTaps: listener => {
+      emitLaunchTap().catch(error => logError('Reading the launch tap', error));
+      return tapEmitter.subscribe(listener);
+    },
+  };
+};
