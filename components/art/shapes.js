@@ -1,4 +1,4 @@
-import { Ellipse, G, Path } from 'react-native-svg';
+import { Circle, Ellipse, G, Path } from 'react-native-svg';
 import { palette } from './palette';
 
 export const OUTLINE_WIDTH = 3.4;
@@ -51,6 +51,14 @@ export const ShadedShape = ({ d, fill, shadePath, shade, children }) => (
 
 export const FloorShadow = ellipseProps => (
   <Ellipse fill="#1C120C" opacity={0.2} stroke="none" {...ellipseProps} />
+);
+
+/** Two translucent discs around a light source. */
+export const Glow = ({ x = 0, y, radius, color, opacity }) => (
+  <G fill={color} fillOpacity={opacity} stroke="none">
+    <Circle cx={x} cy={y} r={radius} />
+    <Circle cx={x} cy={y} r={radius * 0.69} />
+  </G>
 );
 
 export const Sparkle = ({ x, y, scale = 1, color = palette.yellow }) => (

@@ -6,15 +6,11 @@ import { Canvas } from '../Canvas';
 import { Companion } from '../companions/Companion';
 import { CompanionButton } from '../companions/CompanionButton';
 import { getCompanionDesign } from '../companions/designs';
-import { classicRoom } from './classicRoom';
+import { Decorations } from '../decorations/Decorations';
+import { AnimatedLayer } from './AnimatedLayer';
+import { getRoomDesign } from './designs';
 import { computeSceneLayout, SCENE_WIDTH } from './sceneLayout';
 import { SpeechBubble } from './SpeechBubble';
-
-/**
- * A room has a `backgroundColor`, a static `Scenery` SVG group in scene units
- * (sceneLayout.js) and an `AnimatedProp` view drawn over it.
- */
-const ROOMS = { classic: classicRoom };
 
 const INITIAL_SIZE = { width: SCENE_WIDTH, height: SCENE_WIDTH };
 
@@ -23,6 +19,7 @@ export const RoomScene = memo(
   ({
     roomId = 'classic',
     companionId,
+    decorationIds = [],
     mood,
     speech,
     isAnimated = false,
@@ -32,14 +29,14 @@ export const RoomScene = memo(
   }) => {
     const [size, setSize] = useState(INITIAL_SIZE);
     const isMoving = !useReducedMotion() && isAnimated;
-    const { backgroundColor, Scenery, AnimatedProp } =
-      ROOMS[roomId] ?? classicRoom;
+    const { backgroundColor, Scenery, animation } = getRoomDesign(roomId);
     const companionTopY = getCompanionDesign(companionId).topY;
     const hasWall = Boolean(wall);
     const layout = useMemo(
       () => computeSceneLayout({ ...size, companionTopY, hasWall }),
       [size, companionTopY, hasWall],
     );
+    const { viewBox, wallTop, ceilingY } = layout;
     const companionProps = {
       companionId,
       mood,
@@ -61,10 +58,24 @@ export const RoomScene = memo(
         style={[styles.scene, { backgroundColor }, style]}
         onLayout={handleLayout}
       >
-        <Canvas {...size} viewBox={layout.viewBox} style={styles.layer}>
-          <Scenery wallTop={layout.wallTop} />
+        <Canvas {...size} viewBox={viewBox} style={styles.layer}>
+          <Scenery wallTop={wallTop} ceilingY={ceilingY} />
         </Canvas>
-        <AnimatedProp layout={layout} isAnimated={isMoving} />
+        <AnimatedLayer
+          animation={animation}
+          layout={layout}
+          size={size}
+          isAnimated={isMoving}
+        />
+        {decorationIds.length > 0 && (
+          <Canvas {...size} viewBox={viewBox} style={styles.layer}>
+            <Decorations
+              decorationIds={decorationIds}
+              wallTop={wallTop}
+              ceilingY={ceilingY}
+            />
+          </Canvas>
+        )}
         <View style={[styles.layer, layout.companionFrame]}>
           {onCompanionPress ? (
             <CompanionButton {...companionProps} onPress={onCompanionPress} />

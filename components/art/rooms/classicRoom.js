@@ -3,7 +3,7 @@ import { Ellipse, G, Path } from 'react-native-svg';
 import { palette } from '../palette';
 import { Outlined } from '../shapes';
 import { ArchedWindow } from './props/ArchedWindow';
-import { PendantLamp } from './props/PendantLamp';
+import { PENDANT_X, PendantLamp } from './props/PendantLamp';
 import { PottedPlant } from './props/PottedPlant';
 import { RubberDuck } from './props/RubberDuck';
 import { Toilet } from './props/Toilet';
@@ -65,5 +65,10 @@ const Scenery = memo(({ wallTop }) => {
 export const classicRoom = {
   backgroundColor: '#F7EACF',
   Scenery,
-  AnimatedProp: PendantLamp,
+  animation: {
+    Prop: PendantLamp,
+    periodMs: 5200,
+    pivotX: PENDANT_X,
+    rotate: ['-1.5deg', '2.5deg'],
+  },
 };

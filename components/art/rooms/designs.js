@@ -1,0 +1,10 @@
+import { classicRoom } from './classicRoom';
+
+/**
+ * A room has a `backgroundColor`, a static `Scenery` SVG group and an
+ * `animation` (AnimatedLayer.js). Both are drawn in scene units and receive
+ * `wallTop` and `ceilingY` (sceneLayout.js).
+ */
+const DESIGNS = { classic: classicRoom };
+
+export const getRoomDesign = roomId => DESIGNS[roomId] ?? classicRoom;
