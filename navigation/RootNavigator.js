@@ -12,10 +12,12 @@ import { EditVisitScreen } from '../screens/EditVisitScreen';
 import { MembershipScreen } from '../screens/MembershipScreen';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
 import { PrivacyScreen } from '../screens/PrivacyScreen';
+import { ReportsScreen } from '../screens/ReportsScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { SourcesScreen } from '../screens/SourcesScreen';
 import { ToiletsNearbyScreen } from '../screens/ToiletsNearbyScreen';
 import { VisitDetailScreen } from '../screens/VisitDetailScreen';
+import { WallScreen } from '../screens/WallScreen';
 import { colors } from '../theme';
 import { TabNavigator } from './TabNavigator';
 import { useScreenRequests } from './useScreenRequests';
@@ -60,6 +62,8 @@ export const RootNavigator = () => {
               name="ToiletsNearby"
               component={ToiletsNearbyScreen}
             />
+            <Stack.Screen name="Reports" component={ReportsScreen} />
+            <Stack.Screen name="Wall" component={WallScreen} />
           </Stack.Group>
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />

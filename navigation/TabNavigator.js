@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { BathroomScreen } from '../screens/BathroomScreen';
+import { FriendsScreen } from '../screens/FriendsScreen';
 import { HistoryScreen } from '../screens/HistoryScreen';
 import { InsightsScreen } from '../screens/InsightsScreen';
 import { ShopScreen } from '../screens/ShopScreen';
@@ -33,6 +34,11 @@ export const TabNavigator = () => (
       name="Shop"
       component={ShopScreen}
       options={{ icon: 'shopping-outline', selectedIcon: 'shopping' }}
+    />
+    <Tab.Screen
+      name="Friends"
+      component={FriendsScreen}
+      options={{ icon: 'account-heart-outline', selectedIcon: 'account-heart' }}
     />
   </Tab.Navigator>
 );

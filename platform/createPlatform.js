@@ -5,11 +5,14 @@ import { createConfig } from './createConfig';
 import { createKeyValueStore } from './createKeyValueStore';
 import { createSqliteDriver } from './createSqliteDriver';
 import { DateTimeField } from './DateTimeField';
+import { createFilesAdapters } from './files';
 import { haptics } from './haptics';
 import { linking } from './linking';
 import { locale } from './locale';
 import { createRemindersAdapters } from './reminders';
+import { createReportsAdapters } from './reports';
 import { createSecurityAdapters } from './security';
+import { createSocialAdapters } from './social';
 import { createToiletsAdapters } from './toilets';
 
 /** Assembles the device adapters. Storage opens on first use, not here. */
@@ -26,4 +29,7 @@ export const createPlatform = () => ({
   ...createRemindersAdapters(),
   ...createSecurityAdapters(),
   ...createToiletsAdapters(),
+  ...createFilesAdapters(),
+  ...createReportsAdapters(),
+  ...createSocialAdapters(),
 });

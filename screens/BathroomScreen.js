@@ -1,12 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { BackupSuggestion } from '../components/backup/BackupSuggestion';
 import { BathroomRoom } from '../components/bathroom/BathroomRoom';
 import { DayStats } from '../components/bathroom/DayStats';
 import { IdleControls } from '../components/bathroom/IdleControls';
 import { SessionControls } from '../components/bathroom/SessionControls';
 import { UnsavedVisitNotices } from '../components/bathroom/UnsavedVisitNotices';
 import { ScrollContent } from '../components/common/ScrollContent';
+import { LastingChangeAdvisory } from '../components/insights/LastingChangeAdvisory';
 import { TabScreen } from '../components/layout/TabScreen';
+import { PresenceCount } from '../components/social/PresenceCount';
 import { DarkUrineAdvisory } from '../components/urine/DarkUrineAdvisory';
 import { TodayDrops } from '../components/urine/TodayDrops';
 import { useGreeting } from '../hooks/bathroom/useGreeting';
@@ -18,10 +21,15 @@ export const BathroomScreen = () => {
   const greeting = useGreeting();
 
   return (
-    <TabScreen title={session ? 'Sitting' : greeting}>
+    <TabScreen
+      title={session ? 'Sitting' : greeting}
+      subtitle={<PresenceCount />}
+    >
       <ScrollContent contentStyle={styles.content}>
         {!session && <UnsavedVisitNotices />}
+        {!session && <LastingChangeAdvisory />}
         {!session && <DarkUrineAdvisory />}
+        {!session && <BackupSuggestion />}
         <BathroomRoom />
         {!session && <DayStats />}
         {!session && <TodayDrops />}

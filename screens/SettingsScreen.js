@@ -1,3 +1,4 @@
+import { DataSection } from '../components/backup/DataSection';
 import { ScrollContent } from '../components/common/ScrollContent';
 import { StackScreen } from '../components/layout/StackScreen';
 import { MembershipSection } from '../components/membership/MembershipSection';
@@ -6,6 +7,7 @@ import { SecuritySection } from '../components/security/SecuritySection';
 import { AboutSection } from '../components/settings/AboutSection';
 import { PreferencesSection } from '../components/settings/PreferencesSection';
 import { ResetSection } from '../components/settings/ResetSection';
+import { SocialSection } from '../components/social/SocialSection';
 
 export const SettingsScreen = () => (
   <StackScreen title="Settings">
@@ -13,7 +15,9 @@ export const SettingsScreen = () => (
       <MembershipSection />
       <RemindersSection />
       <PreferencesSection />
+      <SocialSection />
       <SecuritySection />
+      <DataSection />
       <AboutSection />
       <ResetSection />
     </ScrollContent>

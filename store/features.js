@@ -1,7 +1,9 @@
+import { backupFeature } from './backup';
 import { membershipFeature } from './membership';
 import { remindersFeature } from './reminders';
 import { securityFeature } from './security';
 import { shopFeature } from './shop';
+import { socialFeature } from './social';
 import { toiletsFeature } from './toilets';
 import { visitFeature } from './visit';
 
@@ -22,4 +24,6 @@ export const FEATURES = [
   remindersFeature,
   securityFeature,
   toiletsFeature,
+  backupFeature,
+  socialFeature,
 ];

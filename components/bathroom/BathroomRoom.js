@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useCompanionState } from '../../hooks/bathroom/useCompanionState';
 import { RoomScene } from '../art/rooms/RoomScene';
+import { WallBoard } from '../social/WallBoard';
 
 export const BathroomRoom = () => {
   const isFocused = useIsFocused();
@@ -11,6 +12,7 @@ export const BathroomRoom = () => {
     <RoomScene
       mood={mood}
       speech={speech}
+      wall={<WallBoard />}
       isAnimated={isFocused}
       onCompanionPress={handlePress}
       style={styles.scene}

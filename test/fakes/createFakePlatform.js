@@ -6,8 +6,11 @@ import { createFakeKeyValueStore } from './createFakeKeyValueStore';
 import { createFakeLinking } from './createFakeLinking';
 import { createFakeLocale } from './createFakeLocale';
 import { FakeDateTimeField } from './FakeDateTimeField';
+import { createFilesFakes } from './files';
 import { createRemindersFakes } from './reminders';
+import { createReportsFakes } from './reports';
 import { createSecurityFakes } from './security';
+import { createSocialFakes } from './social';
 import { createToiletsFakes } from './toilets';
 
 /** `SQL` is the initialised sql.js module. `overrides` replace whole adapters. */
@@ -30,5 +33,8 @@ export const createFakePlatform = (SQL, overrides = {}) => ({
   ...createRemindersFakes(),
   ...createSecurityFakes(),
   ...createToiletsFakes(),
+  ...createFilesFakes(),
+  ...createReportsFakes(),
+  ...createSocialFakes(),
   ...overrides,
 });

@@ -2,6 +2,7 @@ import { BillingControl } from './BillingControl';
 import { RemindersControl } from './RemindersControl';
 import { ScenarioControl } from './ScenarioControl';
 import { SecurityControl } from './SecurityControl';
+import { SocialControl } from './SocialControl';
 import { StorageControl } from './StorageControl';
 import { ToiletsControl } from './ToiletsControl';
 
@@ -16,4 +17,5 @@ export const CONTROLS = [
   RemindersControl,
   SecurityControl,
   ToiletsControl,
+  SocialControl,
 ];

@@ -6,10 +6,13 @@ import { appState } from './appState';
 import { createBillingStandIns } from './billing';
 import { createPersistentDatabase } from './createPersistentDatabase';
 import { DateTimeField } from './DateTimeField';
+import { createFilesStandIns } from './files';
 import { keyValueStore } from './keyValueStore';
 import { locale } from './locale';
 import { createRemindersStandIns } from './reminders';
+import { createReportsStandIns } from './reports';
 import { createSecurityStandIns } from './security';
+import { createSocialStandIns } from './social';
 import { storageFaults } from './storageFaults';
 import { createToiletsStandIns } from './toilets';
 
@@ -41,5 +44,8 @@ export const createPreviewPlatform = async () => {
     ...createRemindersStandIns(fakes),
     ...createSecurityStandIns(fakes),
     ...createToiletsStandIns(fakes),
+    ...createFilesStandIns(fakes),
+    ...createReportsStandIns(fakes),
+    ...createSocialStandIns(fakes),
   };
 };
