@@ -55,3 +55,25 @@ export const findLastAwardDate = async executor => {
   );
   return row.local_date;
 };
+
+/** Skips a hold whose id is already stored. */
+export const insertRollHold = (executor, { id, amount }) =>
+  executor.query(
+    'INSERT INTO roll_holds (id, amount) VALUES (?, ?) ON CONFLICT (id) DO NOTHING',
+    [id, amount],
+  );
+
+export const deleteRollHold = (executor, id) =>
+  executor.query('DELETE FROM roll_holds WHERE id = ?', [id]);
+
+/** Returns every `{id, amount}`. */
+export const listRollHolds = executor =>
+  executor.query('SELECT id, amount FROM roll_holds');
+
+/** Returns `{spendableRolls, heldRolls}`: the balance less its holds, and the holds. */
+export const readSpendableBalance = executor =>
+  queryFirstRow(
+    executor,
+    `SELECT balance - held AS spendableRolls, held AS heldRolls
+     FROM roll_balance, (SELECT COALESCE(SUM(amount), 0) AS held FROM roll_holds)`,
+  );

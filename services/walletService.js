@@ -5,10 +5,12 @@ import {
   findRollTransaction,
   insertRollTransactions,
   readBalance,
+  readSpendableBalance,
   walletRecord,
 } from '../repositories/rollRepository';
 import { getLocalDate } from '../utils/dates';
-import { logError } from '../utils/errors';
+import { logError, UserError } from '../utils/errors';
+import { formatCount, formatInteger } from '../utils/format';
 
 /** The id is deterministic, so a retry, a restore or a sync counts it once. */
 export const createRollTransaction = (
@@ -43,6 +45,28 @@ export const awardVisit = async (transaction, locale, visitId, awardedAt) => {
     await insertRollTransactions(transaction, [award]);
   }
   return amount;
+};
+
+/**
+ * Throws a UserError unless `amount` rolls can be spent. Call it in the
+ * transaction that spends or holds them.
+ */
+export const requireSpendableRolls = async (transaction, amount) => {
+  const { spendableRolls, heldRolls } = await readSpendableBalance(transaction);
+  if (amount <= spendableRolls) {
+    return;
+  }
+  const missingRolls = formatCount(amount - spendableRolls, 'more roll');
+  const holdText =
+    heldRolls > 0
+      ? ` Gifts that are still being sent are holding ${formatInteger(
+          heldRolls,
+        )} of yours.`
+      : '';
+  throw new UserError(
+    'insufficient_rolls',
+    `You need ${missingRolls}.${holdText}`,
+  );
 };
 
 export const readCachedWallet = ({ keyValueStore }) =>

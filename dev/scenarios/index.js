@@ -1,6 +1,8 @@
 import { migrateDatabase } from '../../repositories/migrations';
 import { saveSettings } from '../../services/settingsService';
+import { grantMembership } from '../../test/helpers/membership';
 import { seedHistory } from './seedHistory';
+import { seedPurchases } from './seedPurchases';
 
 /** About three months. */
 export const DEMO_HISTORY = { visitCount: 530, visitsPerDay: [5, 7] };
@@ -8,17 +10,66 @@ export const DEMO_HISTORY = { visitCount: 530, visitsPerDay: [5, 7] };
 /** Ten years. */
 export const LARGE_HISTORY = { visitCount: 36500, visitsPerDay: [10, 10] };
 
+const DEMO_PURCHASES = {
+  purchasedIds: [
+    'cactus',
+    'magazines',
+    'bunting',
+    'bunny',
+    'winter',
+    'forest',
+    'onsen',
+    'catCafe',
+    'undersea',
+  ],
+  equippedIds: ['cactus', 'bunting'],
+};
+
+const MEMBER_PURCHASES = {
+  purchasedIds: [
+    'cactus',
+    'radio',
+    'goldenPlunger',
+    'discoBall',
+    'bunny',
+    'potto',
+    'royal',
+    'onsen',
+    'hotel',
+  ],
+  equippedIds: ['royal', 'hotel', 'goldenPlunger'],
+};
+
 export const SCENARIOS = {
   empty: { label: 'Empty' },
-  demo: { label: 'Three months', history: DEMO_HISTORY },
-  largeHistory: { label: 'Ten years', history: LARGE_HISTORY },
+  demo: {
+    label: 'Three months',
+    history: DEMO_HISTORY,
+    purchases: DEMO_PURCHASES,
+  },
+  member: {
+    label: 'Member',
+    history: DEMO_HISTORY,
+    purchases: MEMBER_PURCHASES,
+    isMember: true,
+  },
+  largeHistory: { label: 'Ten years', history: LARGE_HISTORY, isMember: true },
 };
 
 /** Fills the empty storage of `platform` with a value of `SCENARIOS`. */
-export const seedScenario = async (platform, { history }) => {
+export const seedScenario = async (
+  platform,
+  { history, purchases, isMember = false },
+) => {
   await migrateDatabase(platform.database);
   saveSettings(platform, { onboardingDone: true });
   if (history) {
     await seedHistory(platform, history);
+  }
+  if (isMember) {
+    grantMembership(platform);
+  }
+  if (purchases) {
+    await seedPurchases(platform, purchases, isMember);
   }
 };

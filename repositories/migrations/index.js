@@ -1,8 +1,9 @@
 import { UserError } from '../../utils/errors';
 import { CREATE_VISIT_LOG } from './001_createVisitLog';
+import { CREATE_SHOP } from './002_createShop';
 
 // The schema version is the number of applied entries. Never edit a released one.
-const MIGRATIONS = [CREATE_VISIT_LOG];
+const MIGRATIONS = [CREATE_VISIT_LOG, CREATE_SHOP];
 
 /** Applies the pending migrations, all or none. */
 export const migrateDatabase = async database => {

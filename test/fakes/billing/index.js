@@ -1,1 +1,3 @@
-export const createBillingFakes = () => ({});
+import { createFakeBilling } from './createFakeBilling';
+
+export const createBillingFakes = () => ({ billing: createFakeBilling() });

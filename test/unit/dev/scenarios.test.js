@@ -1,4 +1,4 @@
-import { DEMO_HISTORY } from '../../../dev/scenarios';
+import { DEMO_HISTORY, SCENARIOS, seedScenario } from '../../../dev/scenarios';
 import { generateVisits } from '../../../dev/scenarios/generateVisits';
 import { seedHistory } from '../../../dev/scenarios/seedHistory';
 import { loadDaySummary } from '../../../services/visit/visitQueries';
@@ -46,3 +46,16 @@ test('seeded rolls respect the daily cap', async () => {
 
   expect((await loadWallet(platform)).balance).toBe(240);
 });
+
+test.each(['demo', 'member'])(
+  'the %s scenario leaves a few hundred rolls after its purchases',
+  async name => {
+    const platform = await createTestPlatform({ locale });
+
+    await seedScenario(platform, SCENARIOS[name]);
+
+    const { balance } = await loadWallet(platform);
+    expect(balance).toBeGreaterThan(200);
+    expect(balance).toBeLessThan(500);
+  },
+);
