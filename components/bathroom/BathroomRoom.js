@@ -1,15 +1,18 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useCompanionState } from '../../hooks/bathroom/useCompanionState';
+import { useEquippedItems } from '../../hooks/shop/useEquippedItems';
 import { RoomScene } from '../art/rooms/RoomScene';
 import { WallBoard } from '../social/WallBoard';
 
 export const BathroomRoom = () => {
   const isFocused = useIsFocused();
+  const equippedItems = useEquippedItems();
   const { mood, speech, handlePress } = useCompanionState();
 
   return (
     <RoomScene
+      {...equippedItems}
       mood={mood}
       speech={speech}
       wall={<WallBoard />}
