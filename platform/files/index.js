@@ -1,1 +1,5 @@
-export const createFilesAdapters = () => ({});
+import { documentPicker } from './documentPicker';
+import { files } from './files';
+import { share } from './share';
+
+export const createFilesAdapters = () => ({ documentPicker, files, share });
