@@ -1,6 +1,7 @@
 // Migrates the database and serves the API for development and end-to-end
 // tests. Arguments are passed to uvicorn.
 import { spawn } from 'node:child_process';
+import { randomBytes } from 'node:crypto';
 import { readPort } from './lib/ports.mjs';
 import {
   requireServerPackages,
@@ -16,6 +17,10 @@ const env = {
   CORS_ORIGINS: JSON.stringify(
     ['localhost', '127.0.0.1'].map(host => `http://${host}:${previewPort}`),
   ),
+  // A restart invalidates the tokens, and the app renews them.
+  SIGNING_KEY: randomBytes(32).toString('hex'),
+  // Every development profile registers from the same address.
+  REGISTRATIONS_PER_HOUR: '100000',
   ...process.env,
 };
 
@@ -30,7 +35,6 @@ const uvicorn = spawn(
     '--factory',
     `--host=${process.env.API_HOST ?? '127.0.0.1'}`,
     `--port=${readPort('API_PORT', 8000)}`,
-    // Request URLs can contain a user's position.
     '--no-access-log',
     ...process.argv.slice(2),
   ],

@@ -1,4 +1,13 @@
+"""Tests that use a database run on SQLite, and on PostgreSQL if TEST_DATABASE_URL is set.
+
+TEST_DATABASE_URL needs the CREATEDB privilege. The database that it names is not modified.
+"""
+
+import os
+import secrets
+import shutil
 from collections.abc import Iterator
+from contextlib import contextmanager
 from pathlib import Path
 
 import pytest
@@ -6,22 +15,79 @@ from alembic import command
 from alembic.config import Config
 from fastapi import FastAPI
 from fastapi.testclient import TestClient
+from sqlalchemy import URL, Engine, NullPool, create_engine, make_url
 
 from twoply_server.app import create_app
+from twoply_server.database import create_database_engine
 from twoply_server.settings import SERVER_DIRECTORY, Settings
 
+POSTGRESQL_URL = os.environ.get("TEST_DATABASE_URL")
+BACKENDS = ["sqlite", "postgresql"] if POSTGRESQL_URL else ["sqlite"]
 
-@pytest.fixture
+
+@contextmanager
+def create_postgresql_database(template: str = "template0") -> Iterator[URL]:
+    name = f"twoply_test_{secrets.token_hex(8)}"
+    engine = create_engine(POSTGRESQL_URL, isolation_level="AUTOCOMMIT", poolclass=NullPool)
+    with engine.connect() as connection:
+        connection.exec_driver_sql(f"CREATE DATABASE {name} TEMPLATE {template}")
+        try:
+            yield make_url(POSTGRESQL_URL).set(database=name)
+        finally:
+            connection.exec_driver_sql(f"DROP DATABASE {name} WITH (FORCE)")
+
+
+def migrate_database(url: URL, alembic_config: Config) -> URL:
+    with pytest.MonkeyPatch.context() as monkeypatch:
+        monkeypatch.setenv("DATABASE_URL", url.render_as_string(hide_password=False))
+        command.upgrade(alembic_config, "head")
+    return url
+
+
+@pytest.fixture(scope="session")
 def alembic_config() -> Config:
     return Config(toml_file=SERVER_DIRECTORY / "pyproject.toml")
 
 
+@pytest.fixture(scope="session", params=BACKENDS)
+def template_url(
+    request: pytest.FixtureRequest, tmp_path_factory: pytest.TempPathFactory, alembic_config: Config
+) -> Iterator[URL]:
+    """A migrated database that each test copies."""
+    if request.param == "sqlite":
+        path = tmp_path_factory.mktemp("template") / "template.sqlite3"
+        yield migrate_database(make_url(f"sqlite:///{path}"), alembic_config)
+    else:
+        with create_postgresql_database() as url:
+            yield migrate_database(url, alembic_config)
+
+
 @pytest.fixture
-def settings(tmp_path: Path, monkeypatch: pytest.MonkeyPatch, alembic_config: Config) -> Settings:
-    """Settings that point to a migrated temporary database."""
-    monkeypatch.setenv("DATABASE_URL", f"sqlite:///{tmp_path / 'test.sqlite3'}")
-    command.upgrade(alembic_config, "head")
-    return Settings(_env_file=None, cors_origins=["http://localhost:5173"])
+def database_url(template_url: URL, tmp_path: Path) -> Iterator[str]:
+    if template_url.get_backend_name() == "sqlite":
+        yield f"sqlite:///{shutil.copy(template_url.database, tmp_path / 'test.sqlite3')}"
+    else:
+        with create_postgresql_database(template_url.database) as url:
+            yield url.render_as_string(hide_password=False)
+
+
+@pytest.fixture
+def settings(database_url: str, monkeypatch: pytest.MonkeyPatch) -> Settings:
+    """Settings for an empty, migrated database. DATABASE_URL is set to it for commands."""
+    monkeypatch.setenv("DATABASE_URL", database_url)
+    return Settings(
+        _env_file=None,
+        signing_key=secrets.token_hex(32),
+        presence_cache_seconds=0,
+        cors_origins=["http://localhost:5173"],
+    )
+
+
+@pytest.fixture
+def engine(settings: Settings) -> Iterator[Engine]:
+    engine = create_database_engine(settings.database_url)
+    yield engine
+    engine.dispose()
 
 
 @pytest.fixture

@@ -4,7 +4,8 @@ from contextlib import asynccontextmanager
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
-from twoply_server.database import create_database_engine
+from twoply_server.database import Database, create_database_engine
+from twoply_server.error_handlers import register_error_handlers
 from twoply_server.health.router import router as health_router
 from twoply_server.settings import Settings
 
@@ -12,6 +13,7 @@ from twoply_server.settings import Settings
 @asynccontextmanager
 async def manage_engine(app: FastAPI) -> AsyncIterator[None]:
     app.state.engine = create_database_engine(app.state.settings.database_url)
+    app.state.database = Database(app.state.engine)
     yield
     app.state.engine.dispose()
 
@@ -27,5 +29,6 @@ def create_app(settings: Settings | None = None) -> FastAPI:
         allow_methods=["*"],
         allow_headers=["Authorization"],
     )
+    register_error_handlers(app)
     app.include_router(health_router)
     return app

@@ -1,0 +1,1 @@
+"""The rules that gifts and notes share: idempotency, friendship and daily caps."""
