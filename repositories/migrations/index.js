@@ -1,9 +1,10 @@
 import { UserError } from '../../utils/errors';
 import { CREATE_VISIT_LOG } from './001_createVisitLog';
 import { CREATE_SHOP } from './002_createShop';
+import { CREATE_STREAKS } from './003_createStreaks';
 
 // The schema version is the number of applied entries. Never edit a released one.
-const MIGRATIONS = [CREATE_VISIT_LOG, CREATE_SHOP];
+const MIGRATIONS = [CREATE_VISIT_LOG, CREATE_SHOP, CREATE_STREAKS];
 
 /** Applies the pending migrations, all or none. */
 export const migrateDatabase = async database => {
