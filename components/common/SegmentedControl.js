@@ -5,7 +5,13 @@ import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
 /** `options` is an array of `{value, label}`. */
-export const SegmentedControl = ({ label, options, value, onChange }) => {
+export const SegmentedControl = ({
+  label,
+  options,
+  value,
+  isSizedToLabels = false,
+  onChange,
+}) => {
   const { haptics } = usePlatform();
 
   const selectOption = option => {
@@ -24,7 +30,11 @@ export const SegmentedControl = ({ label, options, value, onChange }) => {
             label={option.label}
             aria-checked={isSelected}
             onPress={() => selectOption(option)}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
+            style={[
+              styles.segment,
+              isSizedToLabels && styles.labelSizedSegment,
+              isSelected && styles.selectedSegment,
+            ]}
           >
             <AppText
               variant={isSelected ? 'label' : 'control'}
@@ -50,11 +60,14 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceRaised,
   },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,
     borderRadius: radii.pill,
   },
+  labelSizedSegment: { flexBasis: 'auto' },
   selectedSegment: { backgroundColor: colors.primary },
   text: { fontSize: 15 },
 });
