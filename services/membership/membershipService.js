@@ -58,10 +58,15 @@ const BILLING_ERROR_MESSAGES = {
     'Purchases are turned off on this phone. You can allow them in the phone’s settings.',
 };
 
-const rethrowBillingError = error => {
-  const message = BILLING_ERROR_MESSAGES[error?.code];
-  throw message ? new UserError(error.code, message) : error;
-};
+/** Converts a failure of `request` to a UserError, by default with `failureMessage`. */
+const awaitBilling = (request, failureMessage) =>
+  request.catch(error => {
+    const message = BILLING_ERROR_MESSAGES[error?.code];
+    if (!message) {
+      logError('A billing request', error);
+    }
+    throw new UserError('billing_failed', message ?? failureMessage);
+  });
 
 /** Returns the membership entitlement that lasts longest, or null. */
 const findLongestEntitlement = entitlements =>
@@ -86,15 +91,14 @@ export const cacheEntitlement = ({ keyValueStore }, entitlement) => {
 
 /** Returns null when the store reports none. Rejects when it is unreachable. */
 export const fetchEntitlement = async ({ billing }) =>
-  findLongestEntitlement(
-    await billing.getEntitlements().catch(rethrowBillingError),
-  );
+  findLongestEntitlement(await billing.getEntitlements());
 
 /** Returns the plans on offer, each merged with its `Product`. */
 export const loadPlans = async ({ billing }) => {
-  const products = await billing
-    .loadProducts(MEMBERSHIP_PLANS.map(plan => plan.productId))
-    .catch(rethrowBillingError);
+  const products = await awaitBilling(
+    billing.loadProducts(MEMBERSHIP_PLANS.map(plan => plan.productId)),
+    'The store didn’t answer. Try again in a moment.',
+  );
   const plans = MEMBERSHIP_PLANS.flatMap(plan =>
     products
       .filter(product => product.productId === plan.productId)
@@ -111,9 +115,10 @@ export const loadPlans = async ({ billing }) => {
 
 /** Returns a `PurchaseResult`, with the entitlement read again after a purchase. */
 export const purchasePlan = async (platform, productId) => {
-  const result = await platform.billing
-    .purchaseProduct(productId)
-    .catch(rethrowBillingError);
+  const result = await awaitBilling(
+    platform.billing.purchaseProduct(productId),
+    'The purchase didn’t go through. Check your payment method and try again. If you were charged, tap Restore.',
+  );
   if (result.status !== 'purchased') {
     return result;
   }
@@ -124,9 +129,10 @@ export const purchasePlan = async (platform, productId) => {
 
 /** Returns `{status, entitlement}`; `status` is 'restored', 'none' or 'cancelled'. */
 export const restoreEntitlement = async ({ billing }) => {
-  const entitlements = await billing
-    .restorePurchases()
-    .catch(rethrowBillingError);
+  const entitlements = await awaitBilling(
+    billing.restorePurchases(),
+    'Your purchases couldn’t be restored. Please try again.',
+  );
   if (entitlements === null) {
     return { status: 'cancelled' };
   }
@@ -135,6 +141,7 @@ export const restoreEntitlement = async ({ billing }) => {
 };
 
 export const openManagePage = ({ billing }, entitlement) =>
-  billing
-    .openManageSubscriptions(entitlement?.productId ?? null)
-    .catch(rethrowBillingError);
+  awaitBilling(
+    billing.openManageSubscriptions(entitlement?.productId ?? null),
+    'The store’s page couldn’t be opened. You can manage subscriptions in the store’s own app.',
+  );

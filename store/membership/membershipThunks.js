@@ -2,14 +2,16 @@ import { nanoid } from '@reduxjs/toolkit';
 import {
   cacheEntitlement,
   fetchEntitlement,
+  openManagePage,
   purchasePlan,
   readCachedEntitlement,
   restoreEntitlement,
 } from '../../services/membership/membershipService';
-import { isUserError, logError } from '../../utils/errors';
+import { logError } from '../../utils/errors';
 import {
   entitlementLoaded,
   entitlementRequested,
+  selectEntitlement,
   selectEntitlementRequestId,
 } from './membershipSlice';
 
@@ -34,7 +36,7 @@ export const refreshEntitlement =
         dispatch(saveEntitlement(entitlement));
       }
     } catch (error) {
-      if (!isUserError(error)) {
+      if (error?.code !== 'store_unreachable') {
         logError('Reading entitlements', error);
       }
     }
@@ -57,4 +59,10 @@ export const restoreMembership = () => async (dispatch, _, platform) => {
     dispatch(saveEntitlement(entitlement));
   }
   return status;
+};
+
+/** iOS shows the page as a sheet, with no foreground event when it closes. */
+export const manageMembership = () => async (dispatch, getState, platform) => {
+  await openManagePage(platform, selectEntitlement(getState()));
+  await dispatch(refreshEntitlement());
 };

@@ -1,0 +1,59 @@
+import { Platform, StyleSheet, View } from 'react-native';
+import { colors, radii, spacing } from '../../theme';
+import { Card } from '../common/Card';
+import { Icon } from '../common/Icon';
+import { RowText } from '../common/RowText';
+
+const BENEFITS = [
+  {
+    icon: 'chart-box',
+    title: 'Full insights',
+    description: 'Time of day, shape, colour and duration',
+  },
+  {
+    icon: 'file-document',
+    title: 'Monthly and yearly reports',
+    description: 'Cards to share and a PDF for your doctor',
+  },
+  {
+    icon: 'crown',
+    title: 'The members’ collection',
+    description: 'More to buy with the rolls you earn',
+  },
+  {
+    icon: 'note-text',
+    title: 'Twice the notes',
+    description: 'Six a day for your friends, not three',
+  },
+  {
+    icon: 'palette',
+    title: 'App icons and timer skins',
+    description: 'For your Home Screen and Dynamic Island',
+    isIosOnly: true,
+  },
+];
+
+export const BenefitList = () => (
+  <Card style={styles.card}>
+    {BENEFITS.filter(
+      ({ isIosOnly }) => !isIosOnly || Platform.OS !== 'android',
+    ).map(({ icon, title, description }) => (
+      <View key={title} accessible style={styles.row}>
+        <View style={styles.icon}>
+          <Icon name={icon} size={20} color="link" />
+        </View>
+        <RowText title={title} description={description} />
+      </View>
+    ))}
+  </Card>
+);
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  icon: {
+    padding: spacing.sm,
+    borderRadius: radii.field,
+    backgroundColor: colors.primarySurface,
+  },
+});
