@@ -6,13 +6,43 @@ import { palette } from './palette';
 import { FloorShadow, Outlined, Sparkle } from './shapes';
 import { CalendarProp } from './spots/CalendarProp';
 import { ChartProp } from './spots/ChartProp';
+import {
+  BackupProp,
+  MapProp,
+  OfflineProp,
+  ReportProp,
+} from './spots/dataProps';
 import { ErrorProp } from './spots/ErrorProp';
+import {
+  BellProp,
+  DoctorBagProp,
+  PadlockProp,
+  ShieldProp,
+} from './spots/safetyProps';
+import {
+  CrownProp,
+  FriendProp,
+  GiftProp,
+  NotesProp,
+} from './spots/socialProps';
 
 /** A prop's origin is the centre of its base. It fits in 80 x 90 units. */
-const SPOTS = {
+export const SPOTS = {
   calendar: { Prop: CalendarProp, mood: 'idle' },
   chart: { Prop: ChartProp, mood: 'sitting' },
   error: { Prop: ErrorProp, mood: 'puzzled' },
+  privacy: { Prop: ShieldProp, mood: 'idle' },
+  doctor: { Prop: DoctorBagProp, mood: 'sitting' },
+  lock: { Prop: PadlockProp, mood: 'sleeping' },
+  bell: { Prop: BellProp, mood: 'idle' },
+  membership: { Prop: CrownProp, mood: 'celebrating' },
+  friends: { Prop: FriendProp, mood: 'idle' },
+  notes: { Prop: NotesProp, mood: 'sitting' },
+  gift: { Prop: GiftProp, mood: 'celebrating' },
+  offline: { Prop: OfflineProp, mood: 'puzzled' },
+  map: { Prop: MapProp, mood: 'idle' },
+  report: { Prop: ReportProp, mood: 'sitting' },
+  backup: { Prop: BackupProp, mood: 'idle' },
 };
 
 /** The default companion with a prop, for empty and error states. */

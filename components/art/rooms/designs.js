@@ -5,6 +5,6 @@ import { classicRoom } from './classicRoom';
  * `animation` (AnimatedLayer.js). Both are drawn in scene units and receive
  * `wallTop` and `ceilingY` (sceneLayout.js).
  */
-const DESIGNS = { classic: classicRoom };
+export const ROOM_DESIGNS = { classic: classicRoom };
 
-export const getRoomDesign = roomId => DESIGNS[roomId] ?? classicRoom;
+export const getRoomDesign = roomId => ROOM_DESIGNS[roomId] ?? classicRoom;
