@@ -61,7 +61,6 @@ export const MembershipOffer = ({ billing }) => {
         </View>
         <BenefitList />
         {isCompact && checkout}
-        <MemberItemGallery />
         <AppText variant="caption" color="textMuted">
           Payment is taken from your store account when you confirm. The
           subscription renews automatically unless you cancel it there at least
@@ -69,6 +68,7 @@ export const MembershipOffer = ({ billing }) => {
           your rolls and everything you bought; members’ items can be used again
           when you return.
         </AppText>
+        <MemberItemGallery />
       </ScrollContent>
       {!isCompact && checkout}
     </>
