@@ -14,7 +14,7 @@ export const MISSED_DAY_REMINDER = {
   body: 'Nothing is logged for today yet. It only takes a moment.',
 };
 
-/** Days scheduled ahead. iOS keeps 64 pending notifications and Android 50. */
+/** Days scheduled ahead. iOS keeps at most 64 pending notifications. */
 export const MISSED_DAY_HORIZON_DAYS = 28;
 
 export const REMINDER_CHANNEL = { id: 'reminders', name: 'Reminders' };

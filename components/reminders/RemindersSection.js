@@ -1,1 +1,35 @@
-export const RemindersSection = () => null;
+import { useSettings } from '../../hooks/useSettings';
+import { SettingsSection } from '../settings/SettingsSection';
+import { LongSitStepper } from './LongSitStepper';
+import { PermissionNotice } from './PermissionNotice';
+import { ReminderSwitch } from './ReminderSwitch';
+import { ReminderTimeRow } from './ReminderTimeRow';
+import { SchedulingNotice } from './SchedulingNotice';
+
+export const RemindersSection = () => {
+  const { remindMissedDay, remindLongSit } = useSettings();
+
+  return (
+    <SettingsSection
+      title="Reminders"
+      footnote="Reminders are discreet: they never say what you track."
+    >
+      <ReminderSwitch
+        icon="calendar-alert-outline"
+        title="Missed day"
+        description="Only on days with no visit."
+        settingNames={['remindMissedDay']}
+      />
+      {remindMissedDay && <ReminderTimeRow />}
+      <ReminderSwitch
+        icon="timer-sand"
+        title="Long sit"
+        description="When the timer has run a while."
+        settingNames={['remindLongSit']}
+      />
+      {remindLongSit && <LongSitStepper />}
+      <PermissionNotice />
+      <SchedulingNotice />
+    </SettingsSection>
+  );
+};

@@ -1,1 +1,27 @@
-export const LockCover = () => null;
+import { BackHandler, Modal, Platform } from 'react-native';
+import { useSelector } from 'react-redux';
+import { selectIsLocked } from '../../store/security/lockSlice';
+import { LockPanel } from './LockPanel';
+
+/**
+ * Covers its siblings while the app is locked. On iOS, the panel's `aria-modal`
+ * keeps VoiceOver and keyboard focus out of them. Android ignores that property,
+ * so there a modal window takes the focus and the back button.
+ */
+export const LockCover = () =>
+  useSelector(selectIsLocked) && (
+    <>
+      <LockPanel />
+      {Platform.OS !== 'ios' && (
+        <Modal
+          transparent
+          statusBarTranslucent
+          navigationBarTranslucent
+          aria-label="Twoply is locked"
+          onRequestClose={() => BackHandler.exitApp()}
+        >
+          <LockPanel />
+        </Modal>
+      )}
+    </>
+  );

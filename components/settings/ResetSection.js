@@ -1,1 +1,52 @@
-export const ResetSection = () => null;
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { deleteAllData } from '../../store/resetThunks';
+import { ConfirmDialog } from '../common/ConfirmDialog';
+import { LinkRow } from '../common/LinkRow';
+import { Notice } from '../common/Notice';
+import { SettingsSection } from './SettingsSection';
+
+export const ResetSection = () => {
+  const dispatch = useDispatch();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { run, isBusy, error, clearError } = useAsyncAction(
+    () => dispatch(deleteAllData()),
+    'Not everything could be deleted. Try again to finish.',
+  );
+
+  const closeDialog = () => {
+    if (!isBusy) {
+      clearError();
+      setIsConfirming(false);
+    }
+  };
+
+  return (
+    <SettingsSection title="Start again">
+      <LinkRow
+        icon="delete-outline"
+        color="danger"
+        title="Delete all data and reset"
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmDialog
+          isDestructive
+          title="Delete all data?"
+          message="Your visits, rolls, collection, friends and settings will be deleted for good. This can’t be undone."
+          confirmTitle="Delete everything"
+          isBusy={isBusy}
+          error={error}
+          onConfirm={run}
+          onCancel={closeDialog}
+        >
+          <Notice
+            tone="warning"
+            message="This doesn’t cancel a membership. Cancel it in your store’s subscription settings."
+          />
+        </ConfirmDialog>
+      )}
+    </SettingsSection>
+  );
+};

@@ -12,8 +12,9 @@ import { createBufferedEmitter } from '../../utils/createBufferedEmitter';
 import { logError } from '../../utils/errors';
 import { addNotifeeEventHandler } from './notifeeEvents';
 
-const isAuthorized = ({ authorizationStatus }) =>
-  authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+const isAuthorized = async ({ authorizationStatus }) =>
+  authorizationStatus >= AuthorizationStatus.AUTHORIZED &&
+  !(await notifee.isChannelBlocked(REMINDER_CHANNEL.id));
 
 const canScheduleExactly = async () => {
   const { android } = await notifee.getNotificationSettings();

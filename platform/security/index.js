@@ -1,3 +1,4 @@
+import { appLock } from './appLock';
 import { secureStore } from './secureStore';
 
-export const createSecurityAdapters = () => ({ secureStore });
+export const createSecurityAdapters = () => ({ appLock, secureStore });

@@ -1,3 +1,7 @@
+import { registerReminderListeners } from './reminderListeners';
 import { remindersSlice } from './remindersSlice';
 
-export const remindersFeature = { slices: [remindersSlice] };
+export const remindersFeature = {
+  slices: [remindersSlice],
+  registerListeners: registerReminderListeners,
+};

@@ -1,4 +1,8 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createAction, createSlice } from '@reduxjs/toolkit';
+import { REMINDER_SETTING_NAMES } from '../../constants/reminders';
+import { selectSettings } from '../settingsSlice';
+
+export const schedulingRetried = createAction('reminders/schedulingRetried');
 
 export const remindersSlice = createSlice({
   name: 'reminders',
@@ -26,3 +30,5 @@ export const { permissionChecked, remindersScheduled, schedulingFailed } =
   remindersSlice.actions;
 
 export const selectReminderStatus = state => state.reminders;
+export const selectHasReminderOn = state =>
+  REMINDER_SETTING_NAMES.some(name => selectSettings(state)[name]);

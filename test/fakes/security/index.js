@@ -1,5 +1,7 @@
+import { createFakeAppLock } from './createFakeAppLock';
 import { createFakeSecureStore } from './createFakeSecureStore';
 
 export const createSecurityFakes = () => ({
+  appLock: createFakeAppLock(),
   secureStore: createFakeSecureStore(),
 });

@@ -1,11 +1,18 @@
+import { createFakeAppLock } from '../../../../test/fakes/security/createFakeAppLock';
 import { createFakeSecureStore } from '../../../../test/fakes/security/createFakeSecureStore';
 
-const STORAGE_KEY = 'secureStore';
+const readValue = key => JSON.parse(localStorage.getItem(key)) ?? {};
+
+const createWriter = key => value =>
+  localStorage.setItem(key, JSON.stringify(value));
 
 export const createSecurityStandIns = () => ({
+  appLock: createFakeAppLock({
+    savedOptions: readValue('appLock'),
+    onChange: createWriter('appLock'),
+  }),
   secureStore: createFakeSecureStore({
-    entries: JSON.parse(localStorage.getItem(STORAGE_KEY)) ?? {},
-    onChange: entries =>
-      localStorage.setItem(STORAGE_KEY, JSON.stringify(entries)),
+    entries: readValue('secureStore'),
+    onChange: createWriter('secureStore'),
   }),
 });

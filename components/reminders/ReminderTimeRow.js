@@ -1,0 +1,23 @@
+import { usePlatform } from '../../context/PlatformContext';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useChangeSettings, useSettings } from '../../hooks/useSettings';
+import { OptionRow } from './OptionRow';
+
+export const ReminderTimeRow = () => {
+  const { DateTimeField } = usePlatform();
+  const { remindTime } = useSettings();
+  const changeSettings = useChangeSettings();
+  const { formatTime } = useFormatters();
+
+  return (
+    <OptionRow title="At">
+      <DateTimeField
+        mode="time"
+        label="Missed day reminder time"
+        value={remindTime}
+        displayValue={formatTime(remindTime)}
+        onChange={time => changeSettings({ remindTime: time })}
+      />
+    </OptionRow>
+  );
+};
