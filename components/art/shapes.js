@@ -53,6 +53,22 @@ export const FloorShadow = ellipseProps => (
   <Ellipse fill="#1C120C" opacity={0.2} stroke="none" {...ellipseProps} />
 );
 
+/** Moves the origin of its children to (`x`, `y`). */
+export const Translated = ({ x, y, scale = 1, angle = 0, ...groupProps }) => (
+  <G
+    transform={`translate(${x} ${y}) rotate(${angle}) scale(${scale})`}
+    {...groupProps}
+  />
+);
+
+/** Draws its children, and their reflection about x 0. */
+export const Mirrored = ({ children }) => (
+  <G>
+    {children}
+    <G transform="scale(-1 1)">{children}</G>
+  </G>
+);
+
 /** Two translucent discs around a light source. */
 export const Glow = ({ x = 0, y, radius, color, opacity }) => (
   <G fill={color} fillOpacity={opacity} stroke="none">

@@ -6,13 +6,14 @@ import { useOscillation } from '../useOscillation';
 /**
  * Draws `animation.Prop` and oscillates it every `animation.periodMs`.
  * `opacity`, `rotate`, `translateX` and `translateY` are optional [from, to]
- * ranges. Rotation pivots on the ceiling at `pivotX`.
+ * ranges. Rotation pivots on (`pivotX`, `pivotY`), by default on the ceiling.
  */
 export const AnimatedLayer = memo(({ animation, layout, size, isAnimated }) => {
   const {
     Prop,
     periodMs,
     pivotX = 0,
+    pivotY = layout.ceilingY,
     opacity = [1, 1],
     rotate = ['0deg', '0deg'],
     translateX = [0, 0],
@@ -22,9 +23,10 @@ export const AnimatedLayer = memo(({ animation, layout, size, isAnimated }) => {
   const progress = useOscillation(periodMs, isAnimated);
   const interpolate = outputRange =>
     progress.interpolate({ inputRange: [0, 1], outputRange });
+  const pivot = toFrame(pivotX, pivotY, 0, 0);
   const motionStyle = {
     opacity: interpolate(opacity),
-    transformOrigin: [toFrame(pivotX, ceilingY, 0, 0).left, 0, 0],
+    transformOrigin: [pivot.left, pivot.top, 0],
     transform: [
       { translateX: interpolate(translateX) },
       { translateY: interpolate(translateY) },

@@ -1,41 +1,22 @@
 import { memo } from 'react';
-import { Ellipse, G, Path } from 'react-native-svg';
+import { G, Path } from 'react-native-svg';
 import { palette } from '../palette';
 import { Outlined } from '../shapes';
 import { ArchedWindow } from './props/ArchedWindow';
 import { PENDANT_X, PendantLamp } from './props/PendantLamp';
 import { PottedPlant } from './props/PottedPlant';
 import { RubberDuck } from './props/RubberDuck';
+import { Rug } from './props/Rug';
 import { Toilet } from './props/Toilet';
 import { TowelShelf } from './props/TowelShelf';
-import { FLOOR_Y, MAX_WALL_TOP } from './sceneLayout';
+import { FLOOR_Y } from './sceneLayout';
 import { Band, CheckeredFloor, StripedWall, TiledWall } from './surfaces';
+import { getWindowScale, ShelfSlot } from './wallSlots';
 
 const TILE_TOP = 248;
-const SHELF_Y = 190;
-/** The shelf is drawn only where it fits below the wall slot. */
-const SHELF_MAX_WALL_TOP = 76;
-
-const BathMat = () => (
-  <G>
-    <Ellipse cx={168} cy={376} rx={92} ry={19} fill={palette.greenShade} />
-    <Ellipse cx={168} cy={373} rx={92} ry={19} fill="#86B592" />
-    <Ellipse
-      cx={168}
-      cy={373}
-      rx={81}
-      ry={14}
-      fill="none"
-      stroke={palette.paper}
-      strokeWidth={2}
-      strokeDasharray="5 6"
-      strokeLinecap="round"
-    />
-  </G>
-);
 
 const Scenery = memo(({ wallTop }) => {
-  const windowScale = Math.min(1.22, 0.78 + (MAX_WALL_TOP - wallTop) / 240);
+  const windowScale = getWindowScale(wallTop);
   const sillY = wallTop + 97 * windowScale;
   return (
     <G>
@@ -45,7 +26,7 @@ const Scenery = memo(({ wallTop }) => {
       <Band y={TILE_TOP - 8} height={8} fill={palette.paper} />
       <Band y={FLOOR_Y - 9} height={9} fill={palette.greenShade} />
       <CheckeredFloor color="#EBC89A" alternateColor="#DDB07E" />
-      <BathMat />
+      <Rug color="#86B592" shade={palette.greenShade} trim={palette.paper} />
       <Path
         d={`M22 ${sillY}L${20 + 80 * windowScale} ${wallTop + 30}L270 400H110Z`}
         fill="#FFFBE3"
@@ -53,7 +34,9 @@ const Scenery = memo(({ wallTop }) => {
       />
       <Outlined width={2.4}>
         <ArchedWindow x={22} y={wallTop} scale={windowScale} />
-        {wallTop <= SHELF_MAX_WALL_TOP && <TowelShelf x={292} y={SHELF_Y} />}
+        <ShelfSlot wallTop={wallTop}>
+          <TowelShelf x={0} y={0} />
+        </ShelfSlot>
         <Toilet x={294} y={348} />
         <PottedPlant x={40} y={356} />
         <RubberDuck x={300} y={386} />
