@@ -24,7 +24,7 @@ export const RemindersSection = () => {
       <ReminderSwitch
         icon="timer-sand"
         title="Long sit"
-        description="When the timer has run a while."
+        description="When a visit runs long."
         settingNames={['remindLongSit']}
       />
       {remindLongSit && <LongSitStepper />}

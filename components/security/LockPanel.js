@@ -36,7 +36,7 @@ export const LockPanel = () => {
         { paddingTop: insets.top, paddingBottom: insets.bottom },
       ]}
     >
-      <ScrollContent>
+      <ScrollContent focusable={false}>
         <StateMessage
           art={<SpotIllustration name="lock" size={200} />}
           title="Twoply is locked"

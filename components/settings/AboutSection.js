@@ -11,7 +11,7 @@ const PAGES = [
 ];
 
 const CREDITS =
-  'Toilet locations © OpenStreetMap contributors. Set in DM Sans.';
+  'Toilet locations © OpenStreetMap contributors\nTypeface: DM Sans';
 
 export const AboutSection = () => {
   const navigation = useNavigation();
