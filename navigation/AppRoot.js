@@ -1,3 +1,4 @@
+import { HealthPrompt } from '../components/health/HealthPrompt';
 import { ToastHost } from '../components/layout/ToastHost';
 import { LockCover } from '../components/security/LockCover';
 import { LogVisitSheet } from '../components/visit/LogVisitSheet';
@@ -19,6 +20,7 @@ export const AppRoot = () => {
     <>
       <RootNavigator />
       <LogVisitSheet />
+      <HealthPrompt />
       <ToastHost />
       <LockCover />
     </>

@@ -10,6 +10,7 @@ import { ScrollContent } from '../components/common/ScrollContent';
 import { LastingChangeAdvisory } from '../components/insights/LastingChangeAdvisory';
 import { TabScreen } from '../components/layout/TabScreen';
 import { PresenceCount } from '../components/social/PresenceCount';
+import { SyncAttentionNotice } from '../components/sync/SyncAttentionNotice';
 import { DarkUrineAdvisory } from '../components/urine/DarkUrineAdvisory';
 import { TodayDrops } from '../components/urine/TodayDrops';
 import { useGreeting } from '../hooks/bathroom/useGreeting';
@@ -29,6 +30,7 @@ export const BathroomScreen = () => {
         {!session && <UnsavedVisitNotices />}
         {!session && <LastingChangeAdvisory />}
         {!session && <DarkUrineAdvisory />}
+        {!session && <SyncAttentionNotice />}
         {!session && <BackupSuggestion />}
         <BathroomRoom />
         {!session && <DayStats />}

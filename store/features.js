@@ -1,9 +1,13 @@
+import { appIconFeature } from './appIcon';
 import { backupFeature } from './backup';
+import { extensionsFeature } from './extensions';
+import { healthFeature } from './health';
 import { membershipFeature } from './membership';
 import { remindersFeature } from './reminders';
 import { securityFeature } from './security';
 import { shopFeature } from './shop';
 import { socialFeature } from './social';
+import { syncFeature } from './sync';
 import { toiletsFeature } from './toilets';
 import { visitFeature } from './visit';
 
@@ -26,4 +30,8 @@ export const FEATURES = [
   toiletsFeature,
   backupFeature,
   socialFeature,
+  extensionsFeature,
+  healthFeature,
+  syncFeature,
+  appIconFeature,
 ];

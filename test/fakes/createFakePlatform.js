@@ -1,3 +1,4 @@
+import { createAppIconFakes } from './appIcon';
 import { createBillingFakes } from './billing';
 import { createFakeAppState } from './createFakeAppState';
 import { createFakeDatabase } from './createFakeDatabase';
@@ -5,12 +6,15 @@ import { createFakeHaptics } from './createFakeHaptics';
 import { createFakeKeyValueStore } from './createFakeKeyValueStore';
 import { createFakeLinking } from './createFakeLinking';
 import { createFakeLocale } from './createFakeLocale';
+import { createExtensionsFakes } from './extensions';
 import { FakeDateTimeField } from './FakeDateTimeField';
 import { createFilesFakes } from './files';
+import { createHealthFakes } from './health';
 import { createRemindersFakes } from './reminders';
 import { createReportsFakes } from './reports';
 import { createSecurityFakes } from './security';
 import { createSocialFakes } from './social';
+import { createSyncFakes } from './sync';
 import { createToiletsFakes } from './toilets';
 
 /** `SQL` is the initialised sql.js module. `overrides` replace whole adapters. */
@@ -36,5 +40,9 @@ export const createFakePlatform = (SQL, overrides = {}) => ({
   ...createFilesFakes(),
   ...createReportsFakes(),
   ...createSocialFakes(),
+  ...createExtensionsFakes(),
+  ...createHealthFakes(),
+  ...createSyncFakes(),
+  ...createAppIconFakes(),
   ...overrides,
 });

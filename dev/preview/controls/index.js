@@ -1,9 +1,12 @@
 import { BillingControl } from './BillingControl';
+import { ExtensionsControl } from './ExtensionsControl';
+import { HealthControl } from './HealthControl';
 import { RemindersControl } from './RemindersControl';
 import { ScenarioControl } from './ScenarioControl';
 import { SecurityControl } from './SecurityControl';
 import { SocialControl } from './SocialControl';
 import { StorageControl } from './StorageControl';
+import { SyncControl } from './SyncControl';
 import { ToiletsControl } from './ToiletsControl';
 
 /**
@@ -18,4 +21,7 @@ export const CONTROLS = [
   SecurityControl,
   ToiletsControl,
   SocialControl,
+  ExtensionsControl,
+  HealthControl,
+  SyncControl,
 ];

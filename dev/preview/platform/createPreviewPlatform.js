@@ -2,11 +2,14 @@ import initSqlJs from 'sql.js';
 import sqlWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 import { version } from '../../../package.json';
 import { createFakePlatform } from '../../../test/fakes/createFakePlatform';
+import { createAppIconStandIns } from './appIcon';
 import { appState } from './appState';
 import { createBillingStandIns } from './billing';
 import { createPersistentDatabase } from './createPersistentDatabase';
 import { DateTimeField } from './DateTimeField';
+import { createExtensionsStandIns } from './extensions';
 import { createFilesStandIns } from './files';
+import { createHealthStandIns } from './health';
 import { keyValueStore } from './keyValueStore';
 import { locale } from './locale';
 import { createRemindersStandIns } from './reminders';
@@ -14,6 +17,7 @@ import { createReportsStandIns } from './reports';
 import { createSecurityStandIns } from './security';
 import { createSocialStandIns } from './social';
 import { storageFaults } from './storageFaults';
+import { createSyncStandIns } from './sync';
 import { createToiletsStandIns } from './toilets';
 
 /** The fakes of the tests, with browser stand-ins where a browser can do more. */
@@ -47,5 +51,9 @@ export const createPreviewPlatform = async () => {
     ...createFilesStandIns(fakes),
     ...createReportsStandIns(fakes),
     ...createSocialStandIns(fakes),
+    ...createExtensionsStandIns(fakes),
+    ...createHealthStandIns(fakes),
+    ...createSyncStandIns(fakes),
+    ...createAppIconStandIns(fakes),
   };
 };
