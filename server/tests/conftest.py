@@ -11,12 +11,14 @@ from contextlib import contextmanager
 from pathlib import Path
 
 import pytest
+import time_machine
 from alembic import command
 from alembic.config import Config
 from fastapi import FastAPI
 from fastapi.testclient import TestClient
 from sqlalchemy import URL, Engine, NullPool, create_engine, make_url
 
+from tests.helpers import START_TIME, User
 from twoply_server.app import create_app
 from twoply_server.database import create_database_engine
 from twoply_server.settings import SERVER_DIRECTORY, Settings
@@ -99,3 +101,40 @@ def app(settings: Settings) -> FastAPI:
 def client(app: FastAPI) -> Iterator[TestClient]:
     with TestClient(app) as test_client:
         yield test_client
+
+
+@pytest.fixture
+def second_client(settings: Settings) -> Iterator[TestClient]:
+    """A client of a second worker, which shares only the database with the first."""
+    with TestClient(create_app(settings)) as test_client:
+        yield test_client
+
+
+@pytest.fixture
+def clock() -> Iterator[time_machine.Traveller]:
+    with time_machine.travel(START_TIME) as traveller:
+        yield traveller
+
+
+@pytest.fixture
+def user(client: TestClient, clock: time_machine.Traveller) -> User:
+    return User(client)
+
+
+@pytest.fixture
+def friend(client: TestClient, user: User) -> User:
+    """A friend of `user`."""
+    friend = User(client)
+    friend.enter_code(user.invite_code).raise_for_status()
+    return friend
+
+
+@pytest.fixture
+def stranger(client: TestClient, clock: time_machine.Traveller) -> User:
+    return User(client)
+
+
+@pytest.fixture
+def user_sessions(user: User, second_client: TestClient) -> list[User]:
+    """Twelve handles to `user`, alternating between two workers."""
+    return [user, User(second_client, user.credentials)] * 6

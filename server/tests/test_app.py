@@ -1,3 +1,13 @@
+import logging
+from functools import partial
+
+from fastapi.testclient import TestClient
+
+from tests.helpers import run_concurrently
+from twoply_server.app import create_app
+from twoply_server.settings import Settings
+
+
 def test_cors_allows_a_configured_origin(client):
     response = client.get("/health", headers={"Origin": "http://localhost:5173"})
 
@@ -8,3 +18,32 @@ def test_cors_omits_other_origins(client):
     response = client.get("/health", headers={"Origin": "http://localhost:9999"})
 
     assert "Access-Control-Allow-Origin" not in response.headers
+
+
+def test_cors_is_off_by_default(settings):
+    app = create_app(Settings(_env_file=None, signing_key=settings.signing_key))
+
+    response = TestClient(app).get("/health", headers={"Origin": "http://localhost:5173"})
+
+    assert "Access-Control-Allow-Origin" not in response.headers
+
+
+def test_access_log_is_disabled_whatever_the_server_options(settings, monkeypatch):
+    access_logger = logging.getLogger("uvicorn.access")
+    monkeypatch.setattr(access_logger, "disabled", False)
+
+    create_app(settings)
+
+    assert not access_logger.isEnabledFor(logging.CRITICAL)
+
+
+def test_more_concurrent_requests_than_threads_all_complete(user):
+    outcomes = run_concurrently(
+        [
+            partial(user.request, "POST", "/presence", {"state": "sitting"}),
+            partial(user.request, "GET", "/notes"),
+        ]
+        * 50
+    )
+
+    assert set(outcomes) == {"ok"}

@@ -1,34 +1,76 @@
+import asyncio
+import logging
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from contextlib import asynccontextmanager, suppress
 
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
+from twoply_server.auth.router import router as auth_router
+from twoply_server.body_limit import BodyLimitMiddleware
+from twoply_server.cleanup import run_cleanup_loop
 from twoply_server.database import Database, create_database_engine
 from twoply_server.error_handlers import register_error_handlers
+from twoply_server.errors import ErrorCode, describe_errors
+from twoply_server.friends.router import router as friends_router
+from twoply_server.gifts.router import router as gifts_router
 from twoply_server.health.router import router as health_router
+from twoply_server.notes.router import router as notes_router
+from twoply_server.presence.count_cache import PresenceCountCache
+from twoply_server.presence.router import router as presence_router
+from twoply_server.profiles.router import router as profiles_router
 from twoply_server.settings import Settings
+
+# Routes are matched in order, so the most frequent come first.
+ROUTERS = (
+    health_router,
+    presence_router,
+    notes_router,
+    gifts_router,
+    friends_router,
+    profiles_router,
+    auth_router,
+)
 
 
 @asynccontextmanager
-async def manage_engine(app: FastAPI) -> AsyncIterator[None]:
-    app.state.engine = create_database_engine(app.state.settings.database_url)
-    app.state.database = Database(app.state.engine)
+async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
+    settings: Settings = app.state.settings
+    app.state.engine = engine = create_database_engine(settings.database_url)
+    app.state.database = database = Database(engine)
+    app.state.presence_count_cache = PresenceCountCache(database, settings.presence_cache_seconds)
+    cleanup_task = asyncio.create_task(run_cleanup_loop(database))
     yield
-    app.state.engine.dispose()
+    cleanup_task.cancel()
+    with suppress(asyncio.CancelledError):
+        await cleanup_task
+    engine.dispose()
 
 
 def create_app(settings: Settings | None = None) -> FastAPI:
     """Build the application. `settings` defaults to the values in the environment."""
     settings = settings or Settings()
-    app = FastAPI(title="Twoply API", version="1.0.0", lifespan=manage_engine)
-    app.state.settings = settings
-    app.add_middleware(
-        CORSMiddleware,
-        allow_origins=settings.cors_origins,
-        allow_methods=["*"],
-        allow_headers=["Authorization"],
+    # An access log would record positions, and the address and time of each presence call.
+    logging.getLogger("uvicorn.access").disabled = True
+
+    app = FastAPI(
+        title="Twoply API",
+        version="1.0.0",
+        lifespan=manage_resources,
+        generate_unique_id_function=lambda route: route.name,
+        responses=describe_errors(ErrorCode.INVALID_REQUEST, ErrorCode.SERVICE_UNAVAILABLE),
     )
+    app.state.settings = settings
+    app.add_middleware(BodyLimitMiddleware)
+    if settings.cors_origins:
+        app.add_middleware(
+            CORSMiddleware,
+            allow_origins=settings.cors_origins,
+            allow_methods=["*"],
+            allow_headers=["Authorization"],
+            expose_headers=["Retry-After"],
+        )
     register_error_handlers(app)
-    app.include_router(health_router)
+    for router in ROUTERS:
+        app.include_router(router)
     return app

@@ -2,7 +2,12 @@
 
 import typer
 
+from twoply_server.openapi import print_openapi
+from twoply_server.reports.commands import commands as report_commands
+
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+cli.add_typer(report_commands, name="reports")
+cli.command("openapi")(print_openapi)
 
 
 @cli.callback()

@@ -98,14 +98,13 @@ def build_insert(session: Session, model: type[Base]) -> postgresql.Insert | sql
 @contextmanager
 def begin_transaction(engine: Engine) -> Iterator[Session]:
     """Yield a session that commits on success and rolls back on an error."""
-    with Session(engine, expire_on_commit=False) as session:
+    with Session(engine, expire_on_commit=False) as session, session.begin():
         try:
             yield session
         except DomainError as error:
             if error.should_commit:
                 session.commit()
             raise
-        session.commit()
 
 
 class Database:

@@ -166,7 +166,6 @@ def upgrade() -> None:
         "reports",
         sa.Column("note_id", sa.Uuid(), nullable=False),
         sa.Column("author_id", sa.Uuid(), nullable=False),
-        sa.Column("reporter_id", sa.Uuid(), nullable=True),
         sa.Column("text", sa.String(length=80), nullable=False),
         sa.Column("reported_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
@@ -175,16 +174,9 @@ def upgrade() -> None:
             name=op.f("fk_reports_author_id_profiles"),
             ondelete="CASCADE",
         ),
-        sa.ForeignKeyConstraint(
-            ["reporter_id"],
-            ["profiles.anonymous_id"],
-            name=op.f("fk_reports_reporter_id_profiles"),
-            ondelete="SET NULL",
-        ),
         sa.PrimaryKeyConstraint("note_id", name=op.f("pk_reports")),
     )
     op.create_index("ix_reports_author_id", "reports", ["author_id"])
-    op.create_index("ix_reports_reporter_id", "reports", ["reporter_id"])
 
 
 def downgrade() -> None:

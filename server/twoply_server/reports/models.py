@@ -16,6 +16,5 @@ class Report(Base):
 
     note_id: Mapped[UUID] = mapped_column(primary_key=True)
     author_id: Mapped[UUID] = mapped_column(create_profile_key(), index=True)
-    reporter_id: Mapped[UUID | None] = mapped_column(create_profile_key("SET NULL"), index=True)
     text: Mapped[str] = mapped_column(String(MAX_NOTE_LENGTH))
     reported_at: Mapped[datetime]
