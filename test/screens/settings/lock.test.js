@@ -67,13 +67,14 @@ test('turning the lock off removes its keychain item and the cover', async () =>
   });
 });
 
-test('the switch is disabled on a phone with no passcode', async () => {
+test('a phone with no passcode is told what the lock needs', async () => {
   const platform = await createTestPlatform();
   platform.appLock.setOptions({ method: null });
 
   await openSettings(platform);
 
-  expect(screen.getByLabelText('App lock')).toHaveProp('disabled', true);
+  expect(screen.getByText(/Set a passcode|a screen lock/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/^Lock with/)).toBeNull();
 });
 
 test('the app is inaccessible at launch until it is unlocked', async () => {
