@@ -31,11 +31,17 @@ const FlowerAndPot = () => (
       </G>
     </G>
     <ShadedShape
-      d="M46 150h108l-8 21q-3 7-14 8q-32 4-64 0q-11-1-14-8Z"
+      d="M47 150h106l-9 29q-2 7-11 8q-33 2-66 0q-9-1-11-8Z"
       fill={POT_COLOR}
-      shadePath="M46 150h108l-8 21q-3 7-14 8l3-14Q90 172 50 161Z"
+      shadePath="M47 150h106l-9 29q-2 7-11 8h-6l6-21Q90 173 51 162Z"
       shade="#C56B42"
-    />
+    >
+      <Line
+        d="M66 175l7 5l7-4l7 5l7-4l7 4l7-4l7 3l7-4"
+        color="#FFD9BC"
+        width={2.4}
+      />
+    </ShadedShape>
     <Path
       d="M42 136Q100 156 158 136q4 0 4 5l-1 9q0 4-4 5Q100 173 43 155q-4-1-4-5l-1-9q0-5 4-5Z"
       fill="#F2A273"

@@ -6,7 +6,7 @@ const colors = { fill: '#F4FBFF', shade: '#D2E6F5', trim: palette.blue };
 const SCARF_COLOR = '#E8605A';
 
 const ScarfEnd = () => (
-  <G>
+  <G transform="translate(-9 0) rotate(10 146 150)">
     <Path d="M182 143l7-1M183 150h8M182 157l7 2" strokeWidth={3} />
     <ShadedShape
       d="M142 142q20 4 38-5q5 13 1 26q-22 4-39-6Z"

@@ -1,4 +1,5 @@
 import { G } from 'react-native-svg';
+import { Translated } from '../shapes';
 import {
   Cactus,
   Candle,
@@ -10,16 +11,17 @@ import { Bunting, DiscoBall, FairyLights } from './hangingDecorations';
 
 const createFloorDesign = (Drawing, x, y, viewBox) => ({
   InRoom: () => (
-    <G transform={`translate(${x} ${y})`}>
+    <Translated x={x} y={y} scale={0.9}>
       <Drawing />
-    </G>
+    </Translated>
   ),
   Thumbnail: Drawing,
   viewBox,
 });
 
-const FAIRY_LIGHT_OFFSETS_X = [-90, -2, 86, 174, 262, 350];
-const BUNTING_OFFSETS_X = [-150, -4];
+const FAIRY_LIGHT_OFFSETS_X = [-44, 10, 343, 394];
+const FAIRY_LIGHT_BOTTOM = 236;
+const BUNTING_OFFSETS_X = [-118, -1, 116, 233, 350];
 
 /**
  * `InRoom` draws a decoration in its own slot, in scene units, and `Thumbnail`
@@ -27,16 +29,18 @@ const BUNTING_OFFSETS_X = [-150, -4];
  */
 export const DECORATION_DESIGNS = {
   bunting: {
-    InRoom: ({ ceilingY, wallTop }) =>
-      BUNTING_OFFSETS_X.map(x => (
-        <G key={x} transform={`translate(${x} ${ceilingY})`}>
+    InRoom: ({ ceilingY, wallTop }) => {
+      const scale = Math.min(1, 0.45 + (wallTop - ceilingY) / 60);
+      return BUNTING_OFFSETS_X.map(x => (
+        <Translated key={x} x={x} y={ceilingY} scale={scale}>
           <Bunting
-            width={146}
-            sag={14 + (wallTop - ceilingY) * 0.3}
-            count={8}
+            width={117 / scale}
+            sag={(wallTop - ceilingY) * 0.35}
+            count={Math.round(6 / scale)}
           />
-        </G>
-      )),
+        </Translated>
+      ));
+    },
     Thumbnail: () => (
       <G>
         <Bunting width={60} sag={8} count={3} />
@@ -48,21 +52,24 @@ export const DECORATION_DESIGNS = {
     viewBox: '-10 -14 80 80',
   },
   fairyLights: {
-    InRoom: ({ ceilingY, wallTop }) =>
+    InRoom: ({ ceilingY }) =>
       FAIRY_LIGHT_OFFSETS_X.map(x => (
-        <G key={x} transform={`translate(${x} ${ceilingY})`}>
-          <FairyLights width={88} sag={(wallTop - ceilingY) * 0.3} count={5} />
-        </G>
+        <Translated key={x} x={x} y={ceilingY}>
+          <FairyLights length={FAIRY_LIGHT_BOTTOM - ceilingY} />
+        </Translated>
       )),
     Thumbnail: () => (
       <G>
-        <FairyLights width={52} sag={9} count={4} />
-        <G transform="translate(4 21)">
-          <FairyLights width={44} sag={9} count={3} />
-        </G>
+        <FairyLights length={36} />
+        <Translated x={24} y={0}>
+          <FairyLights length={54} />
+        </Translated>
+        <Translated x={48} y={0}>
+          <FairyLights length={36} />
+        </Translated>
       </G>
     ),
-    viewBox: '-4 -9 60 60',
+    viewBox: '-16 -5 80 80',
   },
   discoBall: {
     InRoom: ({ ceilingY, wallTop }) => (
@@ -73,9 +80,9 @@ export const DECORATION_DESIGNS = {
     Thumbnail: () => <DiscoBall cordLength={25} />,
     viewBox: '-24 -27 48 48',
   },
-  radio: createFloorDesign(Radio, 32, 393, '-28 -47 56 56'),
-  cactus: createFloorDesign(Cactus, 73, 388, '-31 -55 62 62'),
-  candle: createFloorDesign(Candle, 100, 395, '-26 -46 52 52'),
-  magazines: createFloorDesign(Magazines, 250, 395, '-26 -44 52 52'),
-  goldenPlunger: createFloorDesign(GoldenPlunger, 334, 380, '-33 -60 66 66'),
+  radio: createFloorDesign(Radio, 33, 395, '-28 -47 56 56'),
+  cactus: createFloorDesign(Cactus, 69, 396, '-31 -55 62 62'),
+  candle: createFloorDesign(Candle, 97, 397, '-26 -46 52 52'),
+  magazines: createFloorDesign(Magazines, 253, 397, '-26 -44 52 52'),
+  goldenPlunger: createFloorDesign(GoldenPlunger, 332, 385, '-33 -60 66 66'),
 };

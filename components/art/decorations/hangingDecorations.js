@@ -1,6 +1,6 @@
 import { Circle, G, Path, Rect } from 'react-native-svg';
 import { palette } from '../palette';
-import { Line, Sparkle } from '../shapes';
+import { Line, OutlinedLine, Sparkle } from '../shapes';
 
 const FLAG_COLORS = [
   palette.coral,
@@ -11,8 +11,10 @@ const FLAG_COLORS = [
 ];
 const BULB_COLORS = ['#FFE37A', '#FF9DB8', '#8FE9DA'];
 
-/** A cord that sags between x 0 and `width`, with `count` evenly spaced items. */
-const Garland = ({ width, sag, count, renderItem }) => (
+const BULB_SPACING = 18;
+
+/** `count` flags on a cord that sags between x 0 and `width`. */
+export const Bunting = ({ width, sag, count }) => (
   <G strokeWidth={1.5}>
     <Path d={`M0 0q${width / 2} ${2 * sag} ${width} 0`} />
     {Array.from({ length: count }, (_, index) => {
@@ -21,36 +23,54 @@ const Garland = ({ width, sag, count, renderItem }) => (
       const angle =
         (Math.atan((4 * sag * (1 - 2 * fraction)) / width) * 180) / Math.PI;
       return (
-        <G
+        <Path
           key={index}
+          d="M-7.5 0h15L0 17Z"
           transform={`translate(${fraction * width} ${y}) rotate(${angle})`}
-        >
-          {renderItem(index)}
-        </G>
+          fill={FLAG_COLORS[index % FLAG_COLORS.length]}
+        />
       );
     })}
   </G>
 );
 
-const renderFlag = index => (
-  <Path d="M-7.5 0h15L0 17Z" fill={FLAG_COLORS[index % FLAG_COLORS.length]} />
-);
-
-const renderBulb = index => {
-  const color = BULB_COLORS[index % BULB_COLORS.length];
+/** A strand that hangs from the origin for about `length` and ends in a star. */
+export const FairyLights = ({ length }) => {
+  const bulbCount = Math.round(length / BULB_SPACING);
+  const bulbs = Array.from({ length: bulbCount }, (_, index) => ({
+    x: index % 2 === 0 ? 2 : -2,
+    y: (index + 0.5) * BULB_SPACING,
+    color: BULB_COLORS[index % BULB_COLORS.length],
+  }));
+  const bottom = bulbCount * BULB_SPACING + 8;
   return (
-    <>
-      <Circle cy={5} r={7.5} fill={color} opacity={0.35} stroke="none" />
-      <Path d="M-1.5 0h3c5 11-8 11-3 0Z" fill={color} strokeWidth={1.2} />
-    </>
+    <G strokeWidth={1.3}>
+      <Path
+        d={`M0 0${bulbs.map(({ x, y }) => `L${x} ${y}`).join('')}L0 ${bottom}`}
+        stroke="#A8895A"
+      />
+      {BULB_COLORS.map(color => {
+        const d = bulbs
+          .filter(bulb => bulb.color === color)
+          .map(({ x, y }) => `M${x} ${y}v1`)
+          .join('');
+        return d ? (
+          <G key={color}>
+            <Line d={d} color={color} width={16} opacity={0.35} />
+            <OutlinedLine d={d} color={color} width={7} outlineWidth={1.1} />
+            <Line d={d} color={palette.white} width={2.6} />
+          </G>
+        ) : null;
+      })}
+      <Path
+        d={`M0 ${
+          bottom - 7
+        }l2.2 4.6l5 .6l-3.7 3.5l1 5l-4.5-2.5l-4.5 2.5l1-5l-3.7-3.5l5-.6Z`}
+        fill={BULB_COLORS[0]}
+      />
+    </G>
   );
 };
-
-export const Bunting = props => <Garland {...props} renderItem={renderFlag} />;
-
-export const FairyLights = props => (
-  <Garland {...props} renderItem={renderBulb} />
-);
 
 /** The origin is the centre of the ball. */
 export const DiscoBall = ({ cordLength }) => (

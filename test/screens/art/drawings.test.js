@@ -2,7 +2,10 @@ import { render } from '@testing-library/react-native';
 import { BristolDrawing } from '../../../components/art/BristolDrawing';
 import { Companion } from '../../../components/art/companions/Companion';
 import { POSES } from '../../../components/art/companions/poses';
-import { SpotIllustration } from '../../../components/art/SpotIllustration';
+import {
+  SpotIllustration,
+  SPOTS,
+} from '../../../components/art/SpotIllustration';
 
 const serialize = element => JSON.stringify(render(element).toJSON());
 const countDistinct = elements => new Set(elements.map(serialize)).size;
@@ -22,10 +25,10 @@ test('each mood has its own drawing', () => {
 });
 
 test('each spot illustration has its own drawing', () => {
-  const drawings = ['calendar', 'chart', 'error'].map(name => (
+  const drawings = Object.keys(SPOTS).map(name => (
     <SpotIllustration name={name} />
   ));
-  expect(countDistinct(drawings)).toBe(3);
+  expect(countDistinct(drawings)).toBe(drawings.length);
 });
 
 test('an unknown companionId draws Ply', () => {

@@ -164,7 +164,7 @@ export const TeacupLamp = props => (
     <Glow y={28} radius={40} color="#FFFBE3" opacity={0.35} />
     <Circle cy={29} r={7.5} fill="#FFEFA6" />
     <OutlinedLine
-      d="M13 10c15-4 16 13 5 13"
+      d="M-13 10c-15-4-16 13-5 13"
       color="#8CCBC0"
       width={2.6}
       outlineWidth={2}

@@ -6,7 +6,7 @@ import { getWindowScale } from '../wallSlots';
 
 export const NEON_PINK = '#FF4FB8';
 export const NEON_CYAN = '#3DEBF5';
-const METAL = { fill: '#7B78B8', shade: '#57538F' };
+const METAL = { fill: '#A29FDB', shade: '#7672B5' };
 
 export const NeonTube = ({ d, color }) => (
   <G>
@@ -96,7 +96,7 @@ export const CleaningRobot = () => (
 );
 
 export const NeonRollSign = ({ wallTop }) => (
-  <Translated x={166} y={wallTop + 6} scale={getWindowScale(wallTop) * 0.95}>
+  <Translated x={162} y={wallTop + 6} scale={getWindowScale(wallTop) * 0.95}>
     <NeonTube
       d="M-18 8c0-10 36-10 36 0s-36 10-36 0v28c0 10 36 10 36 0V8M-3 8h6"
       color={NEON_PINK}

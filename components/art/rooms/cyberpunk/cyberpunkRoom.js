@@ -13,6 +13,26 @@ import {
   NeonTube,
 } from './cyberpunkProps';
 
+const CityLights = () => (
+  <G>
+    <Rect
+      x={28}
+      y={76}
+      width={16}
+      height={30}
+      rx={3}
+      fill="#120B2E"
+      stroke={NEON_PINK}
+      strokeWidth={2}
+    />
+    <Line d="M33 83h6M36 80v9M33 94h6l-6 7h6" color="#FFC9EC" width={1.6} />
+    <Line d="M6 24h20M14 29h14" color={NEON_CYAN} width={1.6} opacity={0.7} />
+    <Path d="M29 29v-7l7 1q6-9 13 0q8 1 7 6Z" fill="#FFE45C" />
+    <Path d="M38 23q4-5 9 0Z" fill="#1F1450" />
+    <Line d="M34 32h4M47 32h4" color={NEON_CYAN} width={2} />
+  </G>
+);
+
 /** Fills the wall left of x 124 with a view of the city, from `top` down. */
 const CityWindow = ({ top }) => {
   const bottom = 282;
@@ -65,6 +85,9 @@ const CityWindow = ({ top }) => {
           />
         </Translated>
       ))}
+      <Translated x={0} y={top}>
+        <CityLights />
+      </Translated>
       <Line d={frame} color="#120B2E" width={9} />
       <Line d={frame} color={NEON_CYAN} width={2} />
     </G>
@@ -109,5 +132,5 @@ const Scenery = memo(({ wallTop, ceilingY }) => (
 export const cyberpunkRoom = {
   backgroundColor: '#1A1240',
   Scenery,
-  animation: { Prop: NeonRollSign, periodMs: 3600, opacity: [1, 0.5] },
+  animation: { Prop: NeonRollSign, periodMs: 3600, opacity: [1, 0.65] },
 };

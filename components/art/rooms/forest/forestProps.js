@@ -9,7 +9,7 @@ import {
 } from '../../shapes';
 import { ToiletSeat } from '../props/Toilet';
 
-const BARK = { fill: '#B07C4F', shade: '#8E5F3A' };
+const BARK = { fill: '#D19C66', shade: '#B07C4F' };
 
 export const StumpToilet = () => (
   <Translated x={294} y={348}>
@@ -51,7 +51,7 @@ export const Toadstool = ({ color, ...position }) => (
 );
 
 export const Fox = () => (
-  <Translated x={50} y={354}>
+  <Translated x={52} y={354}>
     <FloorShadow rx={34} ry={5} />
     <ShadedShape
       d="M-8-2C-42 2-48-30-36-50C-30-34-14-34-8-16Z"

@@ -5,7 +5,7 @@ import { Line, Outlined, OutlinedLine, Translated } from '../../shapes';
 import { Rug } from '../props/Rug';
 import { FLOOR_Y } from '../sceneLayout';
 import { Floor, GradientWall, repeatAcross } from '../surfaces';
-import { WindowSlot } from '../wallSlots';
+import { ShelfSlot, WindowSlot } from '../wallSlots';
 import { Fox, Owl, Snail, StumpToilet, Toadstool } from './forestProps';
 
 const SUN_COLOR = '#FFFBD0';
@@ -67,7 +67,7 @@ const Glade = ({ ceilingY }) => (
 const Oak = ({ wallTop, ceilingY }) => (
   <G>
     <Translated x={0} y={wallTop + 62}>
-      <Path d="M250-14Q214 4 146-4q-5 4 0 7q60 14 104 8Z" fill="#7D5638" />
+      <Path d="M250-14Q214 4 146-4q-5 4 0 7q60 14 104 8Z" fill="#6B482F" />
       <Path
         d="M146-1q-8-14-22-8q6 14 22 8q-12 4-10 17q13-3 10-17Z"
         fill="#4F9A63"
@@ -75,7 +75,7 @@ const Oak = ({ wallTop, ceilingY }) => (
     </Translated>
     <Path
       d={`M238 ${ceilingY}V250q0 56-22 78H384q-26-22-26-78V${ceilingY}Z`}
-      fill="#7D5638"
+      fill="#6B482F"
     />
     <Line
       d={`M252 ${ceilingY}V120m0 20v60m-3 30q0 50-10 80M282 ${ceilingY}V90m2 60v50M314 60v70m2 40v40M342 ${ceilingY}V180m0 24v96`}
@@ -121,6 +121,25 @@ const Birdhouse = () => (
   </G>
 );
 
+const TreeHollow = () => (
+  <G>
+    <Rect
+      x={-17}
+      y={-32}
+      width={34}
+      height={46}
+      rx={17}
+      fill="#FFD978"
+      stroke="#B07C4F"
+      strokeWidth={5}
+    />
+    <Line d="M0-30v42M-15-8h30" color="#B07C4F" width={3} />
+    <Path d="M-24 10h48l-4 10h-40Z" fill={palette.cardboard} strokeWidth={2} />
+    <Line d="M-19 7H19" color="#72B572" width={6} />
+    <Line d="M-15 4h.1M0 5h.1M15 4h.1" color="#FFA9C2" width={7} />
+  </G>
+);
+
 const Scenery = memo(({ wallTop, ceilingY }) => (
   <G>
     <Glade ceilingY={ceilingY} />
@@ -131,11 +150,14 @@ const Scenery = memo(({ wallTop, ceilingY }) => (
     </Outlined>
     <Oak wallTop={wallTop} ceilingY={ceilingY} />
     <Outlined width={2.4}>
-      <Translated x={174} y={wallTop + 59}>
+      <Translated x={170} y={wallTop + 59}>
         <Owl />
       </Translated>
-      <Toadstool x={96} y={334} scale={0.6} color="#EA5A4F" />
+      <Toadstool x={90} y={350} scale={0.5} color="#EA5A4F" />
       <Toadstool x={-24} y={350} scale={1.1} color="#EA5A4F" />
+      <ShelfSlot wallTop={wallTop}>
+        <TreeHollow />
+      </ShelfSlot>
       <Fox />
       <StumpToilet />
       <Snail />
@@ -144,7 +166,7 @@ const Scenery = memo(({ wallTop, ceilingY }) => (
 ));
 
 const FIREFLY_PATH =
-  'M18 262h.1M88 250h.1M104 212h.1M226 232h.1M244 284h.1M128 178h.1M14 206h.1';
+  'M18 262h.1M88 250h.1M104 212h.1M222 226h.1M206 186h.1M128 178h.1M14 206h.1';
 
 const Fireflies = () => (
   <G>

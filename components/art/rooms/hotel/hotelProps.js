@@ -87,7 +87,7 @@ export const ServiceBell = () => (
 );
 
 export const CurtainedWindow = () => (
-  <Translated x={45} y={0}>
+  <Translated x={46} y={2} scale={0.92}>
     <Rect x={-38} y={8} width={76} height={90} fill="#2F3A80" />
     <G stroke="none">
       <Path d="M-37 97V80h12v-8h10v12h26v-9h12v6h14v16Z" fill="#1E2557" />

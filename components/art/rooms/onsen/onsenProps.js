@@ -118,6 +118,20 @@ export const WashBucket = () => (
   </Translated>
 );
 
+export const FoldingFan = () => (
+  <G strokeWidth={2}>
+    <Path d="M0 12L-36-12Q0-52 36-12Z" fill="#56689E" />
+    <Circle cx={9} cy={-17} r={8} fill="#FFE9B8" stroke="none" />
+    <Line
+      d="M0 12l-22-35M0 12l-8-42M0 12l8-42M0 12l22-35"
+      color="#8C9BCB"
+      width={1.2}
+    />
+    <Path d="M0 12L-15 2Q0-12 15 2Z" fill={WOOD.fill} />
+    <Line d="M0 13v9" color="#DE5B4C" width={3.4} />
+  </G>
+);
+
 export const PaperLantern = props => (
   <Pendant {...props}>
     <Glow y={23} radius={36} color="#FFF3C9" opacity={0.3} />

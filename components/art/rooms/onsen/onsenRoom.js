@@ -11,9 +11,11 @@ import {
   repeatAcross,
   repeatPath,
 } from '../surfaces';
+import { ShelfSlot } from '../wallSlots';
 import {
   BarrelToilet,
   CherryBranch,
+  FoldingFan,
   HotSpring,
   PaperLantern,
   WashBucket,
@@ -84,6 +86,24 @@ const Bathhouse = ({ ceilingY }) => (
   </G>
 );
 
+const Eaves = ({ ceilingY, wallTop }) => {
+  const bottom = ceilingY + (wallTop - ceilingY) * 0.4;
+  return (
+    <G>
+      <Band y={ceilingY} height={bottom - ceilingY} fill="#56607A" />
+      <Path
+        d={repeatAcross(20, bottom - 1, 'c0 9 20 9 20 0Z')}
+        fill="#56607A"
+      />
+      <Line
+        d={repeatAcross(20, ceilingY, `V${bottom}`)}
+        color="#444C63"
+        width={2}
+      />
+    </G>
+  );
+};
+
 const Scenery = memo(({ wallTop, ceilingY }) => (
   <G>
     <GradientWall top={ceilingY} topColor="#F5A9B0" bottomColor="#FFE9B8" />
@@ -93,12 +113,16 @@ const Scenery = memo(({ wallTop, ceilingY }) => (
     <LinedFloor color="#C8935C" lineColor="#A97548" />
     <Rug color="#56689E" shade="#3F4D7A" trim="#DCE4FA" trimDashes="1 7" />
     <Outlined width={2.4}>
-      <CherryBranch y={wallTop - 6} />
+      <CherryBranch y={wallTop + 2} />
       <PaperLantern wallTop={wallTop} ceilingY={ceilingY} />
       <HotSpring />
       <BarrelToilet />
       <WashBucket />
+      <ShelfSlot wallTop={wallTop}>
+        <FoldingFan />
+      </ShelfSlot>
     </Outlined>
+    <Eaves wallTop={wallTop} ceilingY={ceilingY} />
   </G>
 ));
 

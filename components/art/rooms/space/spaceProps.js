@@ -1,4 +1,4 @@
-import { Circle, G, Path } from 'react-native-svg';
+import { Circle, G, Path, Rect } from 'react-native-svg';
 import { palette } from '../../palette';
 import {
   FloorShadow,
@@ -76,7 +76,7 @@ export const MoonCrystals = () => (
 );
 
 export const RingedPlanet = () => (
-  <Translated x={52} y={48} angle={-18}>
+  <Translated x={45} y={50} angle={-18} scale={0.94}>
     <Glow y={0} radius={56} color="#FFC9A0" opacity={0.07} />
     <Line d="M-56 0c0-17 112-17 112 0" color="#D9B6E8" width={7} />
     <Circle r={34} fill="#FFAE73" />
@@ -107,24 +107,24 @@ export const Earth = () => (
 /** A rubber duck in a helmet, adrift. */
 export const AstronautDuck = ({ wallTop }) => (
   <Outlined width={2.2}>
-    <Translated x={168} y={wallTop + 48} angle={16}>
-      <Path d="M-13-24l-7 1q1 5 8 4Z" fill={palette.coral} strokeWidth={1.8} />
-      <Circle cx={-4} cy={-22} r={9.5} fill={palette.yellow} />
+    <Translated x={165} y={wallTop + 50} angle={14}>
+      <Rect x={4} y={-23} width={11} height={14} rx={3} fill={FIN_COLOR} />
       <Path
-        d="M-12-11q14 2 29-8C21-4 13 3 0 3S-16-5-12-11Z"
+        d="M-13-12q16 3 33-6C23-3 14 4 0 4S-17-5-13-12Z"
         fill={palette.white}
       />
-      <Line d="M-1-5q6 5 11-2" color={FIN_COLOR} width={2.4} />
-      <Path d="M-7-24h.1" strokeWidth={3.4} />
+      <Line d="M0-5q6 5 12-2" color={FIN_COLOR} width={2.4} />
+      <Circle cx={-7} cy={-24} r={16} fill="#CDEFFA" />
+      <Path d="M-13-24l-7 1q1 5 8 4Z" fill={palette.coral} strokeWidth={1.6} />
       <Circle
-        cx={-6}
-        cy={-24}
-        r={16}
-        fill="#BDEFFA"
-        fillOpacity={0.25}
-        stroke="#DDF6FF"
+        cx={-5}
+        cy={-22}
+        r={9.5}
+        fill={palette.yellow}
         strokeWidth={1.8}
       />
+      <Path d="M-8-24h.1" strokeWidth={3.4} />
+      <Line d="M-18-29q2-5 7-7" color={palette.white} width={2.2} />
     </Translated>
   </Outlined>
 );

@@ -23,17 +23,14 @@ import {
 
 const PANEL_TOP = 288;
 
-// Coprime strides scatter the stars without a random source.
-const createStarPath = (count, strideX, strideY) =>
-  repeatPath(
-    count,
-    index =>
-      `M${((index * strideX) % 701) - 175} ${
-        ((index * strideY) % 331) - 60
-      }h.1`,
-  );
-const SMALL_STAR_PATH = createStarPath(150, 263, 97);
-const LARGE_STAR_PATH = createStarPath(40, 181, 139);
+// Quadratic residues scatter the stars without a random source.
+const createStarPath = (count, seed) =>
+  repeatPath(count, index => {
+    const square = (index + seed) ** 2;
+    return `M${((square * 263) % 701) - 175} ${((square * 97) % 331) - 60}h.1`;
+  });
+const SMALL_STAR_PATH = createStarPath(150, 1);
+const LARGE_STAR_PATH = createStarPath(40, 200);
 
 const Sky = ({ wallTop, ceilingY }) => (
   <G>

@@ -101,7 +101,7 @@ export const Fish = ({ color, ...position }) => (
 );
 
 export const Jellyfish = ({ wallTop }) => (
-  <Outlined width={2.2} transform={`translate(168 ${wallTop + 28})`}>
+  <Outlined width={2.2} transform={`translate(172 ${wallTop + 28})`}>
     <Glow y={2} radius={38} color="#FFE3FA" opacity={0.16} />
     <Line
       d="M-12 6q-5 8 0 14t-2 12M-4 6q4 9 0 16t1 15M5 6q-4 9 0 15t0 12M13 6q5 7 1 13t2 10"

@@ -33,6 +33,12 @@ const Whale = () => (
       fill="#1F6FB0"
     />
     <Path d="M99 48Q70 58 40 60q10 8 30 5q24-3 29-17Z" fill="#7CC8E8" />
+    <Ellipse cx={72} cy={48} rx={4.5} ry={2.8} fill="#F9A8C4" />
+    <Line
+      d="M72 14q0-8-7-9M75 14q1-9 8-9M54 28h.1M61 25h.1M60 32h.1"
+      color="#D6F4FF"
+      width={2.4}
+    />
     <Line d="M76 40q4 4 8 0" color="#D6F4FF" width={2} />
   </G>
 );
@@ -51,7 +57,9 @@ const Scenery = memo(({ wallTop, ceilingY }) => (
       opacity={0.6}
     />
     <WindowSlot wallTop={wallTop}>
-      <Whale />
+      <Translated x={-2} y={12} scale={0.95}>
+        <Whale />
+      </Translated>
     </WindowSlot>
     <Path
       d={repeatAcross(
@@ -88,7 +96,7 @@ const Scenery = memo(({ wallTop, ceilingY }) => (
       />
     ))}
     <Outlined width={2.4}>
-      <Translated x={92} y={328} scale={0.85}>
+      <Translated x={22} y={306} scale={0.8}>
         <OutlinedLine
           d={CORAL_PATH}
           color="#FF8FA0"
@@ -96,7 +104,7 @@ const Scenery = memo(({ wallTop, ceilingY }) => (
           outlineWidth={2.4}
         />
       </Translated>
-      <Translated x={352} y={340} angle={-6}>
+      <Translated x={384} y={340} angle={-6}>
         <OutlinedLine
           d={CORAL_PATH}
           color="#FFB85C"
@@ -104,7 +112,7 @@ const Scenery = memo(({ wallTop, ceilingY }) => (
           outlineWidth={2.2}
         />
       </Translated>
-      <Fish x={52} y={250} scale={0.95} color="#FF9440" />
+      <Fish x={72} y={254} scale={0.95} color="#FF9440" />
       <ShelfSlot wallTop={wallTop}>
         <Fish x={-14} y={-20} scale={0.75} color="#FFD95E" />
         <Fish x={20} y={4} scale={0.6} color="#FFD95E" />
