@@ -1,14 +1,15 @@
 import { deleteExpiredFiles } from '../../services/files/temporaryFiles';
 import { appLaunched } from '../events';
+import { backupSlice } from './backupSlice';
+import { deleteTemporaryFiles, loadBackupStatus } from './backupThunks';
 
 export const backupFeature = {
+  slices: [backupSlice],
   registerListeners: startListening =>
     startListening({
       actionCreator: appLaunched,
       effect: (_, { extra: platform }) => deleteExpiredFiles(platform),
     }),
-  prepareReset:
-    () =>
-    (dispatch, getState, { files }) =>
-      files.deleteTemporaryFiles(),
+  loadState: loadBackupStatus,
+  prepareReset: deleteTemporaryFiles,
 };

@@ -1,0 +1,3 @@
+export const MAX_BACKUP_MEGABYTES = 100;
+export const BYTES_PER_MEGABYTE = 1e6;
+export const BACKUP_SUGGESTION_VISIT_COUNT = 30;

@@ -1,0 +1,52 @@
+import {
+  readBackupStatus,
+  saveBackupStatus,
+} from '../../services/backup/backupStatus';
+import * as restoreService from '../../services/backup/restoreBackup';
+import { describeRestoreResult } from '../../services/backup/restoreText';
+import { getLocalDate } from '../../utils/dates';
+import { logError } from '../../utils/errors';
+import { refreshRecords } from '../refreshRecords';
+import { settingsLoaded } from '../settingsSlice';
+import { toastShown } from '../toastSlice';
+import { backupStatusLoaded } from './backupSlice';
+
+export const loadBackupStatus = () => (dispatch, _, platform) => {
+  dispatch(backupStatusLoaded(readBackupStatus(platform)));
+};
+
+const updateBackupStatus = changes => (dispatch, _, platform) => {
+  dispatch(backupStatusLoaded(saveBackupStatus(platform, changes)));
+};
+
+export const recordBackup = () => (dispatch, _, platform) => {
+  dispatch(
+    updateBackupStatus({ lastBackupDate: getLocalDate(platform.locale) }),
+  );
+  dispatch(toastShown({ message: 'Backup saved' }));
+};
+
+export const dismissBackupSuggestion = () =>
+  updateBackupStatus({ isSuggestionDone: true });
+
+export const restoreBackup =
+  (backup, onProgress) => async (dispatch, _, platform) => {
+    const { settings, visitCounts } = await restoreService.restoreBackup(
+      platform,
+      backup,
+      onProgress,
+    );
+    dispatch(settingsLoaded(settings));
+    try {
+      await dispatch(refreshRecords());
+      // The user evidently has a backup.
+      dispatch(dismissBackupSuggestion());
+    } catch (error) {
+      // The restore is committed, so it must not be reported as failed.
+      logError('Refreshing after a restore', error);
+    }
+    dispatch(toastShown({ message: describeRestoreResult(visitCounts) }));
+  };
+
+export const deleteTemporaryFiles = () => (dispatch, _, platform) =>
+  platform.files.deleteTemporaryFiles();
