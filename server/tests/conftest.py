@@ -3,11 +3,9 @@
 TEST_DATABASE_URL needs the CREATEDB privilege. The database that it names is not modified.
 """
 
-import os
 import secrets
 import shutil
 from collections.abc import Iterator
-from contextlib import contextmanager
 from pathlib import Path
 
 import pytest
@@ -16,27 +14,13 @@ from alembic import command
 from alembic.config import Config
 from fastapi import FastAPI
 from fastapi.testclient import TestClient
-from sqlalchemy import URL, Engine, NullPool, create_engine, make_url
+from sqlalchemy import URL, Engine, make_url
 
+from tests.databases import BACKENDS, create_postgresql_database
 from tests.helpers import START_TIME, User
 from twoply_server.app import create_app
 from twoply_server.database import create_database_engine
 from twoply_server.settings import SERVER_DIRECTORY, Settings
-
-POSTGRESQL_URL = os.environ.get("TEST_DATABASE_URL")
-BACKENDS = ["sqlite", "postgresql"] if POSTGRESQL_URL else ["sqlite"]
-
-
-@contextmanager
-def create_postgresql_database(template: str = "template0") -> Iterator[URL]:
-    name = f"twoply_test_{secrets.token_hex(8)}"
-    engine = create_engine(POSTGRESQL_URL, isolation_level="AUTOCOMMIT", poolclass=NullPool)
-    with engine.connect() as connection:
-        connection.exec_driver_sql(f"CREATE DATABASE {name} TEMPLATE {template}")
-        try:
-            yield make_url(POSTGRESQL_URL).set(database=name)
-        finally:
-            connection.exec_driver_sql(f"DROP DATABASE {name} WITH (FORCE)")
 
 
 def migrate_database(url: URL, alembic_config: Config) -> URL:
