@@ -26,10 +26,10 @@ const CityLights = () => (
       strokeWidth={2}
     />
     <Line d="M33 83h6M36 80v9M33 94h6l-6 7h6" color="#FFC9EC" width={1.6} />
-    <Line d="M6 24h20M14 29h14" color={NEON_CYAN} width={1.6} opacity={0.7} />
-    <Path d="M29 29v-7l7 1q6-9 13 0q8 1 7 6Z" fill="#FFE45C" />
-    <Path d="M38 23q4-5 9 0Z" fill="#1F1450" />
-    <Line d="M34 32h4M47 32h4" color={NEON_CYAN} width={2} />
+    <Line d="M-6 20h18M2 25h10" color={NEON_CYAN} width={1.6} opacity={0.7} />
+    <Path d="M17 25v-7l7 1q6-9 13 0q8 1 7 6Z" fill={NEON_CYAN} />
+    <Path d="M26 19q4-5 9 0Z" fill="#1F1450" />
+    <Line d="M22 28h4M35 28h4" color={NEON_CYAN} width={2} />
   </G>
 );
 
