@@ -2,9 +2,15 @@ import { UserError } from '../../utils/errors';
 import { CREATE_VISIT_LOG } from './001_createVisitLog';
 import { CREATE_SHOP } from './002_createShop';
 import { CREATE_STREAKS } from './003_createStreaks';
+import { CREATE_COMMAND_RECEIPTS } from './004_createCommandReceipts';
 
 // The schema version is the number of applied entries. Never edit a released one.
-const MIGRATIONS = [CREATE_VISIT_LOG, CREATE_SHOP, CREATE_STREAKS];
+const MIGRATIONS = [
+  CREATE_VISIT_LOG,
+  CREATE_SHOP,
+  CREATE_STREAKS,
+  CREATE_COMMAND_RECEIPTS,
+];
 
 /** Applies the pending migrations, all or none. */
 export const migrateDatabase = async database => {
