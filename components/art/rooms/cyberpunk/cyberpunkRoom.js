@@ -25,7 +25,11 @@ const CityLights = () => (
       stroke={NEON_PINK}
       strokeWidth={2}
     />
-    <Line d="M33 83h6M36 80v9M33 94h6l-6 7h6" color="#FFC9EC" width={1.6} />
+    <Line
+      d="M36 89c-9-6-3-10 0-6c3-4 9 0 0 6ZM32 95h8M32 100h8"
+      color="#FFC9EC"
+      width={1.6}
+    />
     <Line d="M-6 20h18M2 25h10" color={NEON_CYAN} width={1.6} opacity={0.7} />
     <Path d="M17 25v-7l7 1q6-9 13 0q8 1 7 6Z" fill={NEON_CYAN} />
     <Path d="M26 19q4-5 9 0Z" fill="#1F1450" />
