@@ -20,6 +20,8 @@ from twoply_server.presence.count_cache import PresenceCountCache
 from twoply_server.presence.router import router as presence_router
 from twoply_server.profiles.router import router as profiles_router
 from twoply_server.settings import Settings
+from twoply_server.toilets.router import router as toilets_router
+from twoply_server.toilets.starter_list import load_starter_list
 
 # Routes are matched in order, so the most frequent come first.
 ROUTERS = (
@@ -29,6 +31,7 @@ ROUTERS = (
     gifts_router,
     friends_router,
     profiles_router,
+    toilets_router,
     auth_router,
 )
 
@@ -37,6 +40,7 @@ ROUTERS = (
 async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     settings: Settings = app.state.settings
     app.state.engine = engine = create_database_engine(settings.database_url)
+    load_starter_list(engine)
     app.state.database = database = Database(engine)
     app.state.presence_count_cache = PresenceCountCache(database, settings.presence_cache_seconds)
     cleanup_task = asyncio.create_task(run_cleanup_loop(database))

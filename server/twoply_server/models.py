@@ -7,7 +7,8 @@ import twoply_server.notes.models
 import twoply_server.presence.models
 import twoply_server.profiles.models
 import twoply_server.rate_limits.models
-import twoply_server.reports.models  # noqa: F401
+import twoply_server.reports.models
+import twoply_server.toilets.models  # noqa: F401
 from twoply_server.database import Base
 
 metadata = Base.metadata
