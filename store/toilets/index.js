@@ -1,1 +1,3 @@
-export const toiletsFeature = {};
+import { toiletsSlice } from './toiletsSlice';
+
+export const toiletsFeature = { slices: [toiletsSlice] };

@@ -1,1 +1,7 @@
-export const createToiletsFakes = () => ({});
+import { createFakeLocation } from './createFakeLocation';
+import { FakeMapView } from './FakeMapView';
+
+export const createToiletsFakes = () => ({
+  location: createFakeLocation(),
+  MapView: FakeMapView,
+});

@@ -1,0 +1,105 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, MIN_TOUCH_SIZE } from '../../theme';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+
+/** The blue that system maps use for the current position. */
+const USER_DOT_COLOR = '#2F80ED';
+
+export const ToiletPin = ({ isApproximate, isSelected }) => (
+  <View style={[styles.touchArea, isApproximate && styles.labelledTouchArea]}>
+    <View
+      style={[
+        styles.pin,
+        isApproximate && styles.approximatePin,
+        isSelected && styles.selectedPin,
+      ]}
+    >
+      <Icon
+        name="human-male-female"
+        size={isSelected ? 26 : 20}
+        color="textOnLight"
+      />
+    </View>
+    {isApproximate && (
+      <AppText
+        variant="micro"
+        color="warning"
+        allowFontScaling={false}
+        style={styles.label}
+      >
+        Approximate
+      </AppText>
+    )}
+  </View>
+);
+
+export const ClusterPin = ({ toiletCount }) => (
+  <View style={styles.touchArea}>
+    <View style={[styles.pin, styles.cluster]}>
+      <AppText variant="captionBold" allowFontScaling={false}>
+        {toiletCount}
+      </AppText>
+    </View>
+  </View>
+);
+
+export const UserPin = () => (
+  <View style={styles.userRing}>
+    <View style={styles.userDot} />
+  </View>
+);
+
+const styles = StyleSheet.create({
+  touchArea: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  // Android clips a marker to its bounds, so they include the label.
+  labelledTouchArea: { width: 80, height: 72 },
+  pin: {
+    width: 32,
+    height: 32,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: MIN_TOUCH_SIZE / 2,
+    borderWidth: 2,
+    borderColor: colors.background,
+    backgroundColor: colors.link,
+  },
+  approximatePin: { backgroundColor: colors.warning },
+  selectedPin: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    borderWidth: 3,
+    borderColor: colors.textPrimary,
+  },
+  label: {
+    position: 'absolute',
+    bottom: 0,
+    paddingHorizontal: 5,
+    paddingVertical: 1,
+    borderRadius: 8,
+    overflow: 'hidden',
+    backgroundColor: colors.background,
+  },
+  cluster: {
+    width: 38,
+    height: 38,
+    borderColor: colors.link,
+    backgroundColor: colors.primary,
+  },
+  userRing: {
+    padding: 3,
+    borderRadius: 10,
+    backgroundColor: colors.textPrimary,
+  },
+  userDot: {
+    width: 14,
+    height: 14,
+    borderRadius: 7,
+    backgroundColor: USER_DOT_COLOR,
+  },
+});
