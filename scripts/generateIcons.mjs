@@ -1,4 +1,5 @@
-// Renders the app icons and launch images from the companion's drawing.
+// Renders the app icons, launch images and widget images from the companions.
+import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { chromium } from '@playwright/test';
 import { createServer } from 'vite';
@@ -6,6 +7,7 @@ import playwrightConfig from '../playwright.config.mjs';
 
 const PROJECT_ROOT = path.resolve(import.meta.dirname, '..');
 const IOS_CATALOG = 'ios/Twoply/Images.xcassets';
+const WIDGET_CATALOG = 'ios/TwoplyWidgets/Images.xcassets';
 const ANDROID_RESOURCES = 'android/app/src/main/res';
 const ANDROID_SCALES = { mdpi: 1, hdpi: 1.5, xhdpi: 2, xxhdpi: 3, xxxhdpi: 4 };
 
@@ -50,6 +52,38 @@ const IMAGES = [
   }),
 ];
 
+// A Live Activity does not draw an image that is larger than its presentation.
+const WIDGET_VARIANTS = {
+  idle: { sizePt: 110, mood: 'idle', extent: 200, hasShadow: true },
+  sitting: { sizePt: 72, mood: 'sitting', extent: 200, hasShadow: true },
+  compact: { sizePt: 30, mood: 'idle', extent: 192, hasShadow: false },
+};
+
+const listWidgetImages = companionId =>
+  Object.entries(WIDGET_VARIANTS).map(([variant, { sizePt, ...props }]) => {
+    const name = `${companionId}-${variant}`;
+    return {
+      filePath: `${WIDGET_CATALOG}/${name}.imageset/${name}@3x.png`,
+      sizePx: sizePt * 3,
+      props: { ...props, companionId, centre: { x: 102, y: 99 } },
+    };
+  });
+
+const writeImageSet = ({ filePath }) => {
+  const directory = path.join(PROJECT_ROOT, path.dirname(filePath));
+  const contents = {
+    images: [
+      { filename: path.basename(filePath), idiom: 'universal', scale: '3x' },
+    ],
+    info: { author: 'xcode', version: 1 },
+  };
+  mkdirSync(directory, { recursive: true });
+  writeFileSync(
+    path.join(directory, 'Contents.json'),
+    `${JSON.stringify(contents, null, 2)}\n`,
+  );
+};
+
 const renderImage = async (page, baseUrl, { filePath, sizePx, props }) => {
   const query = new URLSearchParams({ props: JSON.stringify(props) });
   await page.setViewportSize({ width: sizePx, height: sizePx });
@@ -74,7 +108,12 @@ try {
   await server.listen();
   const page = await browser.newPage();
   page.on('pageerror', error => console.error(error.message));
-  for (const image of IMAGES) {
+  const { COMPANIONS } = await server.ssrLoadModule(
+    path.join(PROJECT_ROOT, 'constants/companions.js'),
+  );
+  const widgetImages = Object.keys(COMPANIONS).flatMap(listWidgetImages);
+  widgetImages.forEach(writeImageSet);
+  for (const image of [...IMAGES, ...widgetImages]) {
     await renderImage(page, server.resolvedUrls.local[0], image);
   }
 } finally {

@@ -10,9 +10,17 @@ const FIGURE_CENTRE = { x: 106, y: 120 };
 const MONOCHROME_MATRIX = '0 0 0 0 1  0 0 0 0 1  0 0 0 0 1  2 2 2 0 -2.2';
 
 /** `extent` is the side of the square that is drawn, in figure units. */
-const IconImage = ({ extent, backdrop, hasShadow, isMonochrome }) => {
-  const x = FIGURE_CENTRE.x - extent / 2;
-  const y = FIGURE_CENTRE.y - extent / 2;
+const IconImage = ({
+  companionId = DEFAULT_COMPANION_ID,
+  mood = 'idle',
+  centre = FIGURE_CENTRE,
+  extent,
+  backdrop,
+  hasShadow,
+  isMonochrome,
+}) => {
+  const x = centre.x - extent / 2;
+  const y = centre.y - extent / 2;
   return (
     <svg display="block" viewBox={`${x} ${y} ${extent} ${extent}`}>
       <filter id="monochrome" colorInterpolationFilters="sRGB">
@@ -30,8 +38,8 @@ const IconImage = ({ extent, backdrop, hasShadow, isMonochrome }) => {
       )}
       <g filter={isMonochrome ? 'url(#monochrome)' : undefined}>
         <CompanionFigure
-          companionId={DEFAULT_COMPANION_ID}
-          mood="idle"
+          companionId={companionId}
+          mood={mood}
           hasShadow={hasShadow}
         />
       </g>
