@@ -25,19 +25,24 @@ export const findFirstVisitDate = async executor => {
 
 /** Counts the consecutive days with a visit that end today or yesterday. */
 export const countCurrentStreak = async (executor, today) => {
+  const todayNumber = toDayNumber(today);
   const row = await queryFirstRow(
     executor,
-    `SELECT last_day.day_number + 1 - (
-       SELECT day.day_number FROM visit_days AS day
-       WHERE day.day_number <= last_day.day_number AND NOT EXISTS (
-         SELECT 1 FROM visit_days WHERE day_number = day.day_number - 1
-       )
-       ORDER BY day.day_number DESC LIMIT 1
-     ) AS streak
-     FROM visit_days AS last_day
-     WHERE last_day.day_number BETWEEN ? AND ?
-     ORDER BY last_day.day_number DESC LIMIT 1`,
-    [toDayNumber(today) - 1, toDayNumber(today)],
+    `SELECT first_day, last_day FROM streaks WHERE first_day <= ?
+     ORDER BY first_day DESC LIMIT 1`,
+    [todayNumber],
   );
-  return row?.streak ?? 0;
+  return row && row.last_day >= todayNumber - 1
+    ? Math.min(row.last_day, todayNumber) - row.first_day + 1
+    : 0;
+};
+
+/** Counts the days of the longest streak in the whole history. */
+export const countBestStreak = async executor => {
+  const row = await queryFirstRow(
+    executor,
+    `SELECT last_day - first_day + 1 AS day_count FROM streaks
+     ORDER BY last_day - first_day DESC LIMIT 1`,
+  );
+  return row?.day_count ?? 0;
 };

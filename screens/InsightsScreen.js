@@ -2,33 +2,59 @@ import { useCallback, useState } from 'react';
 
 import { ScrollContent } from '../components/common/ScrollContent';
 import { SegmentedControl } from '../components/common/SegmentedControl';
+import { DailyVisitsCard } from '../components/insights/DailyVisitsCard';
+import { LastingChangeAdvisory } from '../components/insights/LastingChangeAdvisory';
+import { LockedChartCard } from '../components/insights/LockedChartCard';
+import { PatternCards } from '../components/insights/PatternCards';
+import { ReportsLink } from '../components/insights/ReportsLink';
+import { StreakCard } from '../components/insights/StreakCard';
 import { TabScreen } from '../components/layout/TabScreen';
 import { DarkUrineAdvisory } from '../components/urine/DarkUrineAdvisory';
 import { UrineInsights } from '../components/urine/insights/UrineInsights';
+import { LOCKED_MONTH_CHART, LOCKED_PATTERN_CHARTS } from '../constants/lockedCharts';
+import { useIsMember } from '../hooks/membership/useIsMember';
+import { useToday } from '../hooks/useToday';
+import { getTrailingRange } from '../utils/dates';
 
+const FREE_DAY_COUNT = 7;
 const PERIOD_OPTIONS = [
-  { value: 7, label: '7 days' },
+  { value: FREE_DAY_COUNT, label: '7 days' },
   { value: 30, label: '30 days' },
 ];
 
 export const InsightsScreen = ({ navigation }) => {
-  const [dayCount, setDayCount] = useState(PERIOD_OPTIONS[0].value);
+  const isMember = useIsMember();
+  const [dayCount, setDayCount] = useState(FREE_DAY_COUNT);
+  const range = getTrailingRange(useToday(), dayCount);
   const openDay = useCallback(
     localDate => navigation.navigate('History', { localDate }),
     [navigation],
+  );
+  const renderLockedChart = chart => (
+    <LockedChartCard key={chart.title} chart={chart} onUnlock={() => navigation.navigate('Membership')} />
   );
 
   return (
     <TabScreen title="Insights" subtitle={`Last ${dayCount} days`}>
       <ScrollContent>
-        <SegmentedControl
-          label="Period"
-          options={PERIOD_OPTIONS}
-          value={dayCount}
-          onChange={setDayCount}
-        />
+        <LastingChangeAdvisory />
         <DarkUrineAdvisory />
-        <UrineInsights dayCount={dayCount} onDayPress={openDay} />
+        <ReportsLink isLocked={!isMember} onPress={() => navigation.navigate('Reports')} />
+        <SegmentedControl label="Period" options={PERIOD_OPTIONS} value={dayCount} onChange={setDayCount} />
+        {isMember || dayCount === FREE_DAY_COUNT ? (
+          <DailyVisitsCard range={range} />
+        ) : (
+          renderLockedChart(LOCKED_MONTH_CHART)
+        )}
+        <StreakCard />
+        {isMember ? (
+          <>
+            <PatternCards range={range} />
+            <UrineInsights dayCount={dayCount} onDayPress={openDay} />
+          </>
+        ) : (
+          LOCKED_PATTERN_CHARTS.map(renderLockedChart)
+        )}
       </ScrollContent>
     </TabScreen>
   );

@@ -1,5 +1,4 @@
 import {
-  advisoryDismissalRecord,
   findPreviousReading,
   listReadings,
 } from '../../repositories/urineRepository';
@@ -23,22 +22,9 @@ export const loadUrineStatistics = async ({ database }, period) =>
     period,
   );
 
-export const isDarkUrineAdvisoryDue = async (
-  { database, keyValueStore },
-  today,
-) =>
+/** `dates` is `{today, dismissedDate}`. */
+export const isDarkUrineAdvisoryDue = async ({ database }, dates) =>
   hasDarkRun(
-    await listReadings(
-      database,
-      getTrailingRange(today, DARK_RUN_WINDOW_DAY_COUNT),
-    ),
-    {
-      today,
-      dismissedDate: advisoryDismissalRecord.read(keyValueStore),
-    },
+    await listReadings(database, getTrailingRange(dates.today, DARK_RUN_WINDOW_DAY_COUNT)),
+    dates,
   );
-
-export const dismissDarkUrineAdvisory = ({ keyValueStore }, today) => {
-  advisoryDismissalRecord.write(keyValueStore, today);
-  return today;
-};

@@ -1,0 +1,98 @@
+import { StyleSheet, View } from 'react-native';
+import { BarChart } from 'react-native-chart-kit/v2';
+import { G, Rect, Text as SvgText } from 'react-native-svg';
+import { useLayoutWidth } from '../../hooks/useLayoutWidth';
+import { colors, fonts, spacing, typography } from '../../theme';
+
+const HEIGHT = 168;
+const MIN_BAR_HEIGHT = 3;
+const MAX_LABELLED_BAR_COUNT = 7;
+const LABEL_SIZE = typography.micro.fontSize;
+// The library reserves this much at the left for an axis, even a hidden one.
+const HIDDEN_AXIS_WIDTH = 4;
+
+const CHART_THEME = {
+  background: colors.surface,
+  plotBackground: colors.surface,
+  grid: colors.border,
+  text: colors.textPrimary,
+  mutedText: colors.textMuted,
+  typography: { fontFamily: fonts.medium, axisLabelSize: LABEL_SIZE },
+};
+
+/** Returns a top for the axis whose half is a whole number, for the middle grid line. */
+const getAxisMax = maxCount => {
+  const step = 2 * 10 ** Math.max(0, Math.floor(Math.log10(maxCount / 4)));
+  return Math.ceil(maxCount / step) * step;
+};
+
+const CountBar = ({ bar, hasValueLabel }) => {
+  const height = Math.max(MIN_BAR_HEIGHT, bar.height);
+  const top = bar.baselineY - height;
+  const { isHighlighted } = bar.raw;
+  const barColor = isHighlighted ? colors.link : colors.accent;
+  return (
+    <G>
+      <Rect
+        x={bar.x}
+        y={top}
+        width={bar.width}
+        height={height}
+        rx={Math.min(spacing.sm, bar.width / 2, height / 2)}
+        fill={bar.value > 0 ? barColor : colors.border}
+      />
+      {hasValueLabel && (
+        <SvgText
+          x={bar.x + bar.width / 2}
+          y={top - 6}
+          textAnchor="middle"
+          fontFamily={isHighlighted ? fonts.bold : fonts.medium}
+          fontSize={typography.caption.fontSize}
+          fill={isHighlighted ? colors.textPrimary : colors.textSecondary}
+        >
+          {String(bar.value)}
+        </SvgText>
+      )}
+    </G>
+  );
+};
+
+/**
+ * A bar chart of `bars`, each `{key, count, label, isHighlighted}`; `label` can
+ * be empty. Up to seven bars carry their own counts, and more get an axis.
+ */
+export const CountChart = ({ bars }) => {
+  const [width, measureWidth] = useLayoutWidth();
+  const hasAxis = bars.length > MAX_LABELLED_BAR_COUNT;
+  const maxCount = Math.max(1, ...bars.map(bar => bar.count));
+
+  return (
+    <View testID="count-chart" onLayout={measureWidth} style={[styles.chart, !hasAxis && styles.withoutAxis]}>
+      {width > 0 && (
+        <BarChart
+          data={bars}
+          xKey="key"
+          yKey="count"
+          width={width}
+          height={HEIGHT}
+          theme={CHART_THEME}
+          yDomain={[0, hasAxis ? getAxisMax(maxCount) : maxCount * 1.05]}
+          yTickCount={3}
+          barWidthRatio={0.82}
+          labelStrategy="show"
+          showYAxisLabels={hasAxis}
+          showHorizontalGridLines={hasAxis}
+          formatXLabel={(_, index) => bars[index].label}
+          formatYLabel={count => (hasAxis ? String(count) : '')}
+          renderBar={({ bar }) => <CountBar bar={bar} hasValueLabel={!hasAxis} />}
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  // The negative margins cancel the library's own padding.
+  chart: { height: HEIGHT, marginHorizontal: -spacing.md, marginBottom: -spacing.sm },
+  withoutAxis: { marginLeft: -spacing.md - HIDDEN_AXIS_WIDTH },
+});
