@@ -1,14 +1,15 @@
-import { MS_PER_HOUR, MS_PER_MINUTE } from '../utils/dates';
+import { BRISTOL_TYPES } from '../constants/bristol';
+import { URINE_SHADES } from '../constants/urineScale';
+import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '../utils/dates';
 import { queryFirstRow } from './sql';
 
 // Every `range` is an inclusive `{fromDate, toDate}` of local dates.
 
 const HOURS_PER_DAY = 24;
-const BRISTOL_TYPE_COUNT = 7;
 
 // Flooring through the double modulo also covers times before 1970.
 const LOCAL_HOUR = `((started_at + utc_offset_minutes * ${MS_PER_MINUTE})
-  % ${HOURS_PER_DAY * MS_PER_HOUR} + ${HOURS_PER_DAY * MS_PER_HOUR})
+  % ${MS_PER_DAY} + ${MS_PER_DAY})
   / ${MS_PER_HOUR} % ${HOURS_PER_DAY}`;
 
 /** Counts visits by `indexSql`, an expression from 0 to `length - 1`, or NULL to skip the visit. */
@@ -31,7 +32,23 @@ export const countVisitsByHour = (executor, range) =>
 
 /** Returns 7 counts, type 1 first. */
 export const countStoolsByType = (executor, range) =>
-  countVisitsByIndex(executor, range, 'bristol - 1', BRISTOL_TYPE_COUNT);
+  countVisitsByIndex(executor, range, 'bristol - 1', BRISTOL_TYPES.length);
+
+/** Returns 8 counts, colour 1 first. They include flagged readings. */
+export const countReadingsByColour = (executor, range) =>
+  countVisitsByIndex(executor, range, 'urine_colour - 1', URINE_SHADES.length);
+
+export const countBloodVisits = async (executor, range) =>
+  (await countVisitsByIndex(executor, range, 'blood_seen', 2))[1];
+
+/** Returns `{flag, readingCount}` for each urine flag that occurs, most frequent first. */
+export const countUrineFlags = (executor, range) =>
+  executor.query(
+    `SELECT flags.value AS flag, COUNT(*) AS readingCount
+     FROM visits, json_each(visits.urine_flags) AS flags
+     WHERE local_date BETWEEN ? AND ? GROUP BY flag ORDER BY readingCount DESC, flag`,
+    [range.fromDate, range.toDate],
+  );
 
 /** Skips untimed visits, whose duration is 0. With no timed visit the durations are null. */
 export const summarizeDurations = async (executor, range) => {

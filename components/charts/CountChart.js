@@ -7,6 +7,8 @@ import { colors, fonts, spacing, typography } from '../../theme';
 const HEIGHT = 168;
 const MIN_BAR_HEIGHT = 3;
 const MAX_LABELLED_BAR_COUNT = 7;
+// Also the lowest top of the axis, which keeps every tick a whole number.
+const TICK_COUNT = 3;
 const LABEL_SIZE = typography.micro.fontSize;
 // The library reserves this much at the left for an axis, even a hidden one.
 const HIDDEN_AXIS_WIDTH = 4;
@@ -18,12 +20,6 @@ const CHART_THEME = {
   text: colors.textPrimary,
   mutedText: colors.textMuted,
   typography: { fontFamily: fonts.medium, axisLabelSize: LABEL_SIZE },
-};
-
-/** Returns a top for the axis whose half is a whole number, for the middle grid line. */
-const getAxisMax = maxCount => {
-  const step = 2 * 10 ** Math.max(0, Math.floor(Math.log10(maxCount / 4)));
-  return Math.ceil(maxCount / step) * step;
 };
 
 const CountBar = ({ bar, hasValueLabel }) => {
@@ -64,7 +60,7 @@ const CountBar = ({ bar, hasValueLabel }) => {
 export const CountChart = ({ bars }) => {
   const [width, measureWidth] = useLayoutWidth();
   const hasAxis = bars.length > MAX_LABELLED_BAR_COUNT;
-  const maxCount = Math.max(1, ...bars.map(bar => bar.count));
+  const maxCount = Math.max(TICK_COUNT, ...bars.map(bar => bar.count));
 
   return (
     <View testID="count-chart" onLayout={measureWidth} style={[styles.chart, !hasAxis && styles.withoutAxis]}>
@@ -76,8 +72,8 @@ export const CountChart = ({ bars }) => {
           width={width}
           height={HEIGHT}
           theme={CHART_THEME}
-          yDomain={[0, hasAxis ? getAxisMax(maxCount) : maxCount * 1.05]}
-          yTickCount={3}
+          yDomain={[0, maxCount * 1.05]}
+          yTickCount={TICK_COUNT}
           barWidthRatio={0.82}
           labelStrategy="show"
           showYAxisLabels={hasAxis}

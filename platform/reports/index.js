@@ -1,1 +1,4 @@
-export const createReportsAdapters = () => ({});
+import { fontFiles } from './fontFiles';
+import { viewCapture } from './viewCapture';
+
+export const createReportsAdapters = () => ({ fontFiles, viewCapture });

@@ -1,1 +1,4 @@
-export const createReportsFakes = () => ({});
+import { createFakeViewCapture } from './createFakeViewCapture';
+
+/** `fontFiles` needs Node or a browser: see `nodeFontFiles` and the preview's stand-in. */
+export const createReportsFakes = () => ({ viewCapture: createFakeViewCapture() });

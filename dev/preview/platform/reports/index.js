@@ -1,1 +1,7 @@
-export const createReportsStandIns = () => ({});
+import { captureView } from './captureView';
+import { readFont } from './readFont';
+
+export const createReportsStandIns = () => ({
+  fontFiles: { readFont },
+  viewCapture: { captureView },
+});
