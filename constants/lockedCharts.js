@@ -26,7 +26,14 @@ export const LOCKED_PATTERN_CHARTS = [
     finding: 'See how often you are in the ideal range',
     sample: {
       values: [2, 4, 8, 11, 5, 3],
-      barColors: [colors.warning, colors.warning, colors.link, colors.link, colors.accent, colors.warning],
+      barColors: [
+        colors.warning,
+        colors.warning,
+        colors.link,
+        colors.link,
+        colors.accent,
+        colors.warning,
+      ],
       isHorizontal: true,
     },
   },
@@ -41,6 +48,10 @@ export const LOCKED_PATTERN_CHARTS = [
   {
     title: 'Time on the toilet',
     finding: 'Compare your average and longest visits',
-    sample: { values: [4, 9], barColors: [colors.link, colors.accent], isHorizontal: true },
+    sample: {
+      values: [4, 9],
+      barColors: [colors.link, colors.accent],
+      isHorizontal: true,
+    },
   },
 ];

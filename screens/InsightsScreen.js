@@ -11,7 +11,10 @@ import { StreakCard } from '../components/insights/StreakCard';
 import { TabScreen } from '../components/layout/TabScreen';
 import { DarkUrineAdvisory } from '../components/urine/DarkUrineAdvisory';
 import { UrineInsights } from '../components/urine/insights/UrineInsights';
-import { LOCKED_MONTH_CHART, LOCKED_PATTERN_CHARTS } from '../constants/lockedCharts';
+import {
+  LOCKED_MONTH_CHART,
+  LOCKED_PATTERN_CHARTS,
+} from '../constants/lockedCharts';
 import { useIsMember } from '../hooks/membership/useIsMember';
 import { useToday } from '../hooks/useToday';
 import { getTrailingRange } from '../utils/dates';
@@ -31,7 +34,11 @@ export const InsightsScreen = ({ navigation }) => {
     [navigation],
   );
   const renderLockedChart = chart => (
-    <LockedChartCard key={chart.title} chart={chart} onUnlock={() => navigation.navigate('Membership')} />
+    <LockedChartCard
+      key={chart.title}
+      chart={chart}
+      onUnlock={() => navigation.navigate('Membership')}
+    />
   );
 
   return (
@@ -39,8 +46,16 @@ export const InsightsScreen = ({ navigation }) => {
       <ScrollContent>
         <LastingChangeAdvisory />
         <DarkUrineAdvisory />
-        <ReportsLink isLocked={!isMember} onPress={() => navigation.navigate('Reports')} />
-        <SegmentedControl label="Period" options={PERIOD_OPTIONS} value={dayCount} onChange={setDayCount} />
+        <ReportsLink
+          isLocked={!isMember}
+          onPress={() => navigation.navigate('Reports')}
+        />
+        <SegmentedControl
+          label="Period"
+          options={PERIOD_OPTIONS}
+          value={dayCount}
+          onChange={setDayCount}
+        />
         {isMember || dayCount === FREE_DAY_COUNT ? (
           <DailyVisitsCard range={range} />
         ) : (

@@ -16,10 +16,17 @@ const getBarFrame = ({ values, isHorizontal }, index) => {
   const plotHeight = BLURRED_CHART_HEIGHT - 2 * PADDING;
   const step = (isHorizontal ? plotHeight : plotWidth) / values.length;
   const offset = PADDING + step * (index + (1 - BAR_RATIO) / 2);
-  const length = ((isHorizontal ? plotWidth : plotHeight) * values[index]) / Math.max(...values);
+  const length =
+    ((isHorizontal ? plotWidth : plotHeight) * values[index]) /
+    Math.max(...values);
   return isHorizontal
     ? { x: PADDING, y: offset, width: length, height: step * BAR_RATIO }
-    : { x: offset, y: PADDING + plotHeight - length, width: step * BAR_RATIO, height: length };
+    : {
+        x: offset,
+        y: PADDING + plotHeight - length,
+        width: step * BAR_RATIO,
+        height: length,
+      };
 };
 
 /**
@@ -36,7 +43,14 @@ export const BlurredChart = memo(({ sample }) => {
       preserveAspectRatio="none"
     >
       <Defs>
-        <Filter id={filterId} filterUnits="userSpaceOnUse" x={0} y={0} width={WIDTH} height={BLURRED_CHART_HEIGHT}>
+        <Filter
+          id={filterId}
+          filterUnits="userSpaceOnUse"
+          x={0}
+          y={0}
+          width={WIDTH}
+          height={BLURRED_CHART_HEIGHT}
+        >
           <FeGaussianBlur stdDeviation={BLUR_DEVIATION} />
         </Filter>
       </Defs>

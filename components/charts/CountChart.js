@@ -63,7 +63,11 @@ export const CountChart = ({ bars }) => {
   const maxCount = Math.max(TICK_COUNT, ...bars.map(bar => bar.count));
 
   return (
-    <View testID="count-chart" onLayout={measureWidth} style={[styles.chart, !hasAxis && styles.withoutAxis]}>
+    <View
+      testID="count-chart"
+      onLayout={measureWidth}
+      style={[styles.chart, !hasAxis && styles.withoutAxis]}
+    >
       {width > 0 && (
         <BarChart
           data={bars}
@@ -80,7 +84,9 @@ export const CountChart = ({ bars }) => {
           showHorizontalGridLines={hasAxis}
           formatXLabel={(_, index) => bars[index].label}
           formatYLabel={count => (hasAxis ? String(count) : '')}
-          renderBar={({ bar }) => <CountBar bar={bar} hasValueLabel={!hasAxis} />}
+          renderBar={({ bar }) => (
+            <CountBar bar={bar} hasValueLabel={!hasAxis} />
+          )}
         />
       )}
     </View>
@@ -89,6 +95,10 @@ export const CountChart = ({ bars }) => {
 
 const styles = StyleSheet.create({
   // The negative margins cancel the library's own padding.
-  chart: { height: HEIGHT, marginHorizontal: -spacing.md, marginBottom: -spacing.sm },
+  chart: {
+    height: HEIGHT,
+    marginHorizontal: -spacing.md,
+    marginBottom: -spacing.sm,
+  },
   withoutAxis: { marginLeft: -spacing.md - HIDDEN_AXIS_WIDTH },
 });

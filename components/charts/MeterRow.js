@@ -17,7 +17,12 @@ export const MeterRow = ({ label, value, fraction, color = 'accent', art }) => (
       </View>
       <View style={styles.track}>
         {fraction > 0 && (
-          <View style={[styles.fill, { width: `${100 * fraction}%`, backgroundColor: colors[color] }]} />
+          <View
+            style={[
+              styles.fill,
+              { width: `${100 * fraction}%`, backgroundColor: colors[color] },
+            ]}
+          />
         )}
       </View>
     </View>
@@ -25,10 +30,23 @@ export const MeterRow = ({ label, value, fraction, color = 'accent', art }) => (
 );
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginTop: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginTop: spacing.sm,
+  },
   content: { flex: 1, gap: spacing.xs },
   labels: { flexDirection: 'row', gap: spacing.sm },
   label: { flex: 1 },
-  track: { height: TRACK_HEIGHT, borderRadius: TRACK_HEIGHT / 2, backgroundColor: colors.surfaceRaised },
-  fill: { minWidth: TRACK_HEIGHT, height: TRACK_HEIGHT, borderRadius: TRACK_HEIGHT / 2 },
+  track: {
+    height: TRACK_HEIGHT,
+    borderRadius: TRACK_HEIGHT / 2,
+    backgroundColor: colors.surfaceRaised,
+  },
+  fill: {
+    minWidth: TRACK_HEIGHT,
+    height: TRACK_HEIGHT,
+    borderRadius: TRACK_HEIGHT / 2,
+  },
 });

@@ -6,7 +6,12 @@ import { MeterRow } from '../charts/MeterRow';
 import { BristolTile } from '../visit/BristolTile';
 
 const TILE_SIZE = 36;
-const GROUP_COLORS = { hard: 'warning', ideal: 'link', borderline: 'accent', loose: 'warning' };
+const GROUP_COLORS = {
+  hard: 'warning',
+  ideal: 'link',
+  borderline: 'accent',
+  loose: 'warning',
+};
 
 export const BristolCard = ({ bristolCounts }) => {
   const maxCount = Math.max(...bristolCounts);

@@ -17,7 +17,9 @@ const getLabel = (days, index) => {
   if (days.length <= LABEL_INTERVAL) {
     return formatLocalDate(days[index].localDate, 'EEE');
   }
-  return age % LABEL_INTERVAL === 0 ? formatLocalDate(days[index].localDate, 'd MMM') : '';
+  return age % LABEL_INTERVAL === 0
+    ? formatLocalDate(days[index].localDate, 'd MMM')
+    : '';
 };
 
 const toBar = (day, index, days) => ({
@@ -29,7 +31,10 @@ const toBar = (day, index, days) => ({
 
 /** `range` ends today. */
 export const DailyVisitsCard = ({ range }) => (
-  <QueryContent query={useGetDailyCountsQuery(range)} errorTitle="Your visits couldn’t be loaded">
+  <QueryContent
+    query={useGetDailyCountsQuery(range)}
+    errorTitle="Your visits couldn’t be loaded"
+  >
     {dailyCounts => (
       <ChartCard title="Visits per day" {...describeDailyCounts(dailyCounts)}>
         {dailyCounts.visitCount > 0 ? (

@@ -1,5 +1,8 @@
 import { useToday } from '../../hooks/useToday';
-import { useDismissAdvisoryMutation, useGetAdvisoryQuery } from '../../store/insights/insightsApi';
+import {
+  useDismissAdvisoryMutation,
+  useGetAdvisoryQuery,
+} from '../../store/insights/insightsApi';
 import { FieldError } from '../common/FieldError';
 import { Notice } from '../common/Notice';
 
@@ -17,8 +20,15 @@ export const DismissibleAdvisory = ({ name, icon, getText }) => {
   }
   return (
     <>
-      <Notice tone="warning" icon={icon} {...getText(finding)} onDismiss={() => dismissAdvisory(advisory)} />
-      {isError && <FieldError message="That couldn’t be dismissed. Try again." />}
+      <Notice
+        tone="warning"
+        icon={icon}
+        {...getText(finding)}
+        onDismiss={() => dismissAdvisory(advisory)}
+      />
+      {isError && (
+        <FieldError message="That couldn’t be dismissed. Try again." />
+      )}
     </>
   );
 };

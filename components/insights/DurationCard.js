@@ -10,7 +10,9 @@ export const DurationCard = ({ durations }) => {
     <ChartCard
       title="Time on the toilet"
       {...describeDurations(durations)}
-      footnotes={timedCount > 0 ? ['Visits logged without the timer are left out.'] : []}
+      footnotes={
+        timedCount > 0 ? ['Visits logged without the timer are left out.'] : []
+      }
     >
       {timedCount > 0 && (
         <>

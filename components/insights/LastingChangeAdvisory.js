@@ -8,5 +8,9 @@ const getText = group => ({
 });
 
 export const LastingChangeAdvisory = () => (
-  <DismissibleAdvisory name="lastingChange" icon="stethoscope" getText={getText} />
+  <DismissibleAdvisory
+    name="lastingChange"
+    icon="stethoscope"
+    getText={getText}
+  />
 );

@@ -6,7 +6,10 @@ import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 
 /** `chart` is an entry of constants/lockedCharts. The card reads no visits. */
-export const LockedChartCard = ({ chart: { title, finding, sample }, onUnlock }) => (
+export const LockedChartCard = ({
+  chart: { title, finding, sample },
+  onUnlock,
+}) => (
   <ChartCard
     title={title}
     finding={finding}
@@ -34,7 +37,15 @@ export const LockedChartCard = ({ chart: { title, finding, sample }, onUnlock })
 );
 
 const styles = StyleSheet.create({
-  frame: { height: BLURRED_CHART_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  frame: {
+    height: BLURRED_CHART_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   sample: { position: 'absolute', inset: 0, opacity: 0.75 },
-  button: { borderWidth: 1, borderColor: colors.link, backgroundColor: colors.background },
+  button: {
+    borderWidth: 1,
+    borderColor: colors.link,
+    backgroundColor: colors.background,
+  },
 });

@@ -6,7 +6,10 @@ import { HoursCard } from './HoursCard';
 
 /** The members' cards for `range`. */
 export const PatternCards = ({ range }) => (
-  <QueryContent query={useGetPatternsQuery(range)} errorTitle="Your patterns couldn’t be loaded">
+  <QueryContent
+    query={useGetPatternsQuery(range)}
+    errorTitle="Your patterns couldn’t be loaded"
+  >
     {({ hourCounts, bristolCounts, durations }) => (
       <>
         <HoursCard hourCounts={hourCounts} />

@@ -8,7 +8,10 @@ import { Icon } from '../common/Icon';
 import { QueryContent } from '../common/QueryContent';
 
 export const StreakCard = () => (
-  <QueryContent query={useGetStreaksQuery(useToday())} errorTitle="Your streaks couldn’t be loaded">
+  <QueryContent
+    query={useGetStreaksQuery(useToday())}
+    errorTitle="Your streaks couldn’t be loaded"
+  >
     {streaks => (
       <ChartCard title="Streak" {...describeStreaks(streaks)}>
         {streaks.bestDayCount > 0 && (

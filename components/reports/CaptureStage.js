@@ -12,7 +12,11 @@ const CaptureJob = ({ job: { element, onReady } }) => {
       testID="capture-job"
       collapsable={false}
       onLayout={({ nativeEvent: { layout } }) =>
-        onReady({ view: viewRef.current, width: layout.width, height: layout.height })
+        onReady({
+          view: viewRef.current,
+          width: layout.width,
+          height: layout.height,
+        })
       }
     >
       {element}

@@ -17,7 +17,10 @@ export const CardSection = ({ summary, captureElement }) => {
   const sharing = useAsyncAction(async () => {
     // A second card is drawn at the image's own resolution, so it is never upscaled.
     const { base64 } = await captureElement(
-      <ReportCard summary={summary} width={CARD_PIXEL_SIZE.width / PixelRatio.get()} />,
+      <ReportCard
+        summary={summary}
+        width={CARD_PIXEL_SIZE.width / PixelRatio.get()}
+      />,
       { format: 'png', pixelSize: CARD_PIXEL_SIZE },
     );
     await shareCardImage(platform, { period: summary.period, base64 });
@@ -28,7 +31,12 @@ export const CardSection = ({ summary, captureElement }) => {
       <View onLayout={measureWidth} style={styles.preview}>
         <ReportCard summary={summary} width={width} />
       </View>
-      <Button title="Share card" icon="share-variant" isBusy={sharing.isBusy} onPress={sharing.run} />
+      <Button
+        title="Share card"
+        icon="share-variant"
+        isBusy={sharing.isBusy}
+        onPress={sharing.run}
+      />
       <FieldError message={sharing.error} />
       <AppText variant="caption" color="textMuted" align="center">
         A card never shows your notes or symptoms.

@@ -15,15 +15,18 @@ const PROGRESS_LABEL = 'Making the PDF';
 
 // Progress is inline, because iOS cannot open the share sheet while a modal closes.
 export const PdfSection = ({ summary, captureElement }) => {
-  const pdfExport = usePdfExport(options => renderTextImage(captureElement, options));
+  const pdfExport = usePdfExport(options =>
+    renderTextImage(captureElement, options),
+  );
   const { percent } = pdfExport;
 
   return (
     <Card>
       <SectionHeading title="For your doctor" />
       <AppText color="textSecondary">
-        A summary of {formatPeriod(summary.period)} and a table of its {formatCount(summary.visitCount, 'visit')},
-        including your notes and any blood you marked.
+        A summary of {formatPeriod(summary.period)} and a table of its{' '}
+        {formatCount(summary.visitCount, 'visit')}, including your notes and any
+        blood you marked.
       </AppText>
       {pdfExport.isBusy ? (
         <>
@@ -35,12 +38,25 @@ export const PdfSection = ({ summary, captureElement }) => {
             aria-valuemax={100}
             aria-valuenow={percent}
           >
-            <MeterRow label={PROGRESS_LABEL} value={`${percent}%`} fraction={percent / 100} />
+            <MeterRow
+              label={PROGRESS_LABEL}
+              value={`${percent}%`}
+              fraction={percent / 100}
+            />
           </View>
-          <TextButton title="Cancel" label="Cancel the PDF" onPress={pdfExport.cancel} />
+          <TextButton
+            title="Cancel"
+            label="Cancel the PDF"
+            onPress={pdfExport.cancel}
+          />
         </>
       ) : (
-        <Button title="Share PDF" icon="file-document-outline" variant="secondary" onPress={() => pdfExport.run(summary)} />
+        <Button
+          title="Share PDF"
+          icon="file-document-outline"
+          variant="secondary"
+          onPress={() => pdfExport.run(summary)}
+        />
       )}
       <FieldError message={pdfExport.error} />
     </Card>

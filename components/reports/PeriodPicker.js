@@ -1,7 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../hooks/useToday';
-import { addPeriods, formatPeriod, getPeriodUnit, toPeriod } from '../../services/reports/reportPeriod';
+import {
+  addPeriods,
+  formatPeriod,
+  getPeriodUnit,
+  toPeriod,
+} from '../../services/reports/reportPeriod';
 import { spacing } from '../../theme';
 import { IconButton } from '../common/IconButton';
 import { SegmentedControl } from '../common/SegmentedControl';
@@ -25,7 +30,9 @@ export const PeriodPicker = ({ period, firstVisitDate, onChange }) => {
     if (nextUnit === 'year') {
       onChange(toPeriod(period, 'year'));
     } else if (unit === 'year') {
-      onChange(period === maxPeriod ? toPeriod(today, 'month') : `${period}-12`);
+      onChange(
+        period === maxPeriod ? toPeriod(today, 'month') : `${period}-12`,
+      );
     }
   };
   const dialogProps = {
@@ -39,9 +46,19 @@ export const PeriodPicker = ({ period, firstVisitDate, onChange }) => {
 
   return (
     <View>
-      <SegmentedControl label="Report length" options={UNIT_OPTIONS} value={unit} onChange={changeUnit} />
+      <SegmentedControl
+        label="Report length"
+        options={UNIT_OPTIONS}
+        value={unit}
+        onChange={changeUnit}
+      />
       <View style={styles.stepper}>
-        <IconButton icon="chevron-left" size={28} label={`Previous ${unit}`} onPress={() => onChange(addPeriods(period, -1))} />
+        <IconButton
+          icon="chevron-left"
+          size={28}
+          label={`Previous ${unit}`}
+          onPress={() => onChange(addPeriods(period, -1))}
+        />
         <TextButton
           title={formatPeriod(period)}
           label={`${formatPeriod(period)}, choose a ${unit}`}
@@ -58,13 +75,29 @@ export const PeriodPicker = ({ period, firstVisitDate, onChange }) => {
           onPress={() => onChange(addPeriods(period, 1))}
         />
       </View>
-      {isOpen && unit === 'month' && <MonthPicker selectedMonth={period} maxMonth={maxPeriod} {...dialogProps} />}
-      {isOpen && unit === 'year' && <YearPicker selectedYear={period} maxYear={maxPeriod} {...dialogProps} />}
+      {isOpen && unit === 'month' && (
+        <MonthPicker
+          selectedMonth={period}
+          maxMonth={maxPeriod}
+          {...dialogProps}
+        />
+      )}
+      {isOpen && unit === 'year' && (
+        <YearPicker
+          selectedYear={period}
+          maxYear={maxPeriod}
+          {...dialogProps}
+        />
+      )}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  stepper: { flexDirection: 'row', marginTop: spacing.xs, marginBottom: -spacing.sm },
+  stepper: {
+    flexDirection: 'row',
+    marginTop: spacing.xs,
+    marginBottom: -spacing.sm,
+  },
   title: { flex: 1 },
 });

@@ -1,6 +1,10 @@
 import { useState } from 'react';
 import { useToday } from '../../hooks/useToday';
-import { formatPeriod, getPeriodUnit, toPeriod } from '../../services/reports/reportPeriod';
+import {
+  formatPeriod,
+  getPeriodUnit,
+  toPeriod,
+} from '../../services/reports/reportPeriod';
 import { useGetReportSummaryQuery } from '../../store/reports/reportsApi';
 import { SpotIllustration } from '../art/SpotIllustration';
 import { QueryContent } from '../common/QueryContent';
@@ -17,20 +21,30 @@ export const ReportContent = ({ captureElement }) => {
 
   return (
     <ScrollContent>
-      <PeriodPicker period={period} firstVisitDate={query.data?.firstVisitDate} onChange={setPeriod} />
+      <PeriodPicker
+        period={period}
+        firstVisitDate={query.data?.firstVisitDate}
+        onChange={setPeriod}
+      />
       <QueryContent query={query} errorTitle="This report couldn’t be loaded">
         {summary =>
           summary.visitCount === 0 ? (
             <StateMessage
               art={<SpotIllustration name="report" />}
               title={`No visits in ${formatPeriod(summary.period)}`}
-              message={`Choose another ${getPeriodUnit(summary.period)}, or log a visit to start a report.`}
+              message={`Choose another ${getPeriodUnit(
+                summary.period,
+              )}, or log a visit to start a report.`}
             />
           ) : (
             <>
               <CardSection summary={summary} captureElement={captureElement} />
               {/* The key cancels a running export when the period changes. */}
-              <PdfSection key={summary.period} summary={summary} captureElement={captureElement} />
+              <PdfSection
+                key={summary.period}
+                summary={summary}
+                captureElement={captureElement}
+              />
             </>
           )
         }

@@ -6,13 +6,25 @@ import { TextButton } from '../common/TextButton';
 import { PickerOption } from '../history/PickerOption';
 
 /** Years are strings, 'YYYY'. */
-export const YearPicker = ({ selectedYear, maxYear, firstVisitDate, onSelect, onClose }) => (
+export const YearPicker = ({
+  selectedYear,
+  maxYear,
+  firstVisitDate,
+  onSelect,
+  onClose,
+}) => (
   <Dialog title="Go to a year" onClose={onClose}>
     <View style={styles.grid}>
       {listPickerYears(maxYear, firstVisitDate)
         .map(String)
         .map(year => (
-          <PickerOption key={year} title={year} label={year} isSelected={year === selectedYear} onPress={() => onSelect(year)} />
+          <PickerOption
+            key={year}
+            title={year}
+            label={year}
+            isSelected={year === selectedYear}
+            onPress={() => onSelect(year)}
+          />
         ))}
     </View>
     <TextButton title="Cancel" onPress={onClose} />
@@ -20,5 +32,10 @@ export const YearPicker = ({ selectedYear, maxYear, firstVisitDate, onSelect, on
 );
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: spacing.sm },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: spacing.sm,
+  },
 });

@@ -5,8 +5,15 @@ import { colors, fonts } from '../../theme';
 const SCALE = 2;
 
 /** The `renderTextImage` of `createDoctorPdf`. The phone's text engine shapes, orders and wraps the text. */
-export const renderTextImage = async (captureElement, { text, maxWidth, fontSize, lineHeight }) => {
-  const size = { maxWidth: maxWidth * SCALE, fontSize: fontSize * SCALE, lineHeight: lineHeight * SCALE };
+export const renderTextImage = async (
+  captureElement,
+  { text, maxWidth, fontSize, lineHeight },
+) => {
+  const size = {
+    maxWidth: maxWidth * SCALE,
+    fontSize: fontSize * SCALE,
+    lineHeight: lineHeight * SCALE,
+  };
   const { base64, width, height } = await captureElement(
     <Text allowFontScaling={false} style={[styles.text, size]}>
       {text}

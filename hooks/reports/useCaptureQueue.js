@@ -1,7 +1,8 @@
 import { useCallback, useRef, useState } from 'react';
 import { usePlatform } from '../../context/PlatformContext';
 
-const waitForFrame = () => new Promise(resolve => requestAnimationFrame(resolve));
+const waitForFrame = () =>
+  new Promise(resolve => requestAnimationFrame(resolve));
 
 /**
  * Turns elements into images. Give `jobs` to a `CaptureStage`. `captureElement`
@@ -23,7 +24,11 @@ export const useCaptureQueue = () => {
         // A layout event can arrive before the native view is mounted and drawn.
         await waitForFrame();
         await waitForFrame();
-        return { base64: await viewCapture.captureView(view, options), width, height };
+        return {
+          base64: await viewCapture.captureView(view, options),
+          width,
+          height,
+        };
       } finally {
         setJobs(currentJobs => currentJobs.filter(job => job.id !== id));
       }

@@ -1,4 +1,8 @@
-import { MainBundlePath, readFile, readFileAssets } from '@dr.pogodin/react-native-fs';
+import {
+  MainBundlePath,
+  readFile,
+  readFileAssets,
+} from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
 
 export const fontFiles = {

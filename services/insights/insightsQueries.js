@@ -19,7 +19,10 @@ import { sumCounts } from './counts';
  */
 export const loadDailyCounts = async ({ database }, range) => {
   const countsByDate = new Map(
-    (await listVisitDays(database, range)).map(day => [day.localDate, day.visitCount]),
+    (await listVisitDays(database, range)).map(day => [
+      day.localDate,
+      day.visitCount,
+    ]),
   );
   const firstVisitDate = await findFirstVisitDate(database);
   const days = listLocalDates(range).map(localDate => ({

@@ -1,5 +1,9 @@
 import { BRISTOL_TYPES } from '../../constants/bristol';
-import { formatCount, formatDuration, formatLocalDate } from '../../utils/format';
+import {
+  formatCount,
+  formatDuration,
+  formatLocalDate,
+} from '../../utils/format';
 import { formatVisitCount } from '../history/historyText';
 import { countStoolsInGroup, listPeakIndexes, sumCounts } from './counts';
 
@@ -16,7 +20,9 @@ export const formatHour = (hour, uses24HourClock) =>
 /** Returns "2" or "2.4". `dailyCounts` must have a visit. */
 export const formatDailyAverage = ({ visitCount, trackedDayCount }) => {
   const average = visitCount / trackedDayCount;
-  return String(Number(average < 0.1 ? average.toPrecision(1) : average.toFixed(1)));
+  return String(
+    Number(average < 0.1 ? average.toPrecision(1) : average.toFixed(1)),
+  );
 };
 
 export const describeDailyCounts = dailyCounts => {
@@ -30,14 +36,21 @@ export const describeDailyCounts = dailyCounts => {
   const average = formatDailyAverage(dailyCounts);
   const period =
     trackedDayCount < days.length
-      ? `your first ${trackedDayCount === 1 ? 'day' : `${trackedDayCount} days`}`
+      ? `your first ${
+          trackedDayCount === 1 ? 'day' : `${trackedDayCount} days`
+        }`
       : `${days.length} days`;
   return {
     figure: average,
     finding: average === '1' ? 'visit a day' : 'visits a day',
     details: [`${formatVisitCount(visitCount)} in ${period}`],
     summary: days
-      .map(day => `${formatLocalDate(day.localDate, 'EEEE d MMMM')}: ${formatVisitCount(day.visitCount)}.`)
+      .map(
+        day =>
+          `${formatLocalDate(day.localDate, 'EEEE d MMMM')}: ${formatVisitCount(
+            day.visitCount,
+          )}.`,
+      )
       .join(' '),
   };
 };
@@ -52,9 +65,13 @@ export const describeHours = (hourCounts, uses24HourClock) => {
   }
   const toText = hour => formatHour(hour, uses24HourClock);
   const peakHours = listPeakIndexes(hourCounts);
-  const share = `${hourCounts[peakHours[0]]} of ${formatVisitCount(visitCount)}`;
+  const share = `${hourCounts[peakHours[0]]} of ${formatVisitCount(
+    visitCount,
+  )}`;
   const summary = hourCounts
-    .flatMap((count, hour) => (count > 0 ? `From ${toText(hour)}: ${formatVisitCount(count)}.` : []))
+    .flatMap((count, hour) =>
+      count > 0 ? `From ${toText(hour)}: ${formatVisitCount(count)}.` : [],
+    )
     .join(' ');
   if (peakHours.length > 1) {
     return {
@@ -68,7 +85,10 @@ export const describeHours = (hourCounts, uses24HourClock) => {
   }
   return {
     figure: toText(peakHours[0]),
-    finding: visitCount === 1 ? 'is the hour of your one visit' : 'is your busiest hour',
+    finding:
+      visitCount === 1
+        ? 'is the hour of your one visit'
+        : 'is your busiest hour',
     details: visitCount === 1 ? [] : [`${share} started in that hour`],
     summary,
   };
@@ -82,10 +102,16 @@ export const describeBristolCounts = bristolCounts => {
       details: ['Log one to see where it sits on the Bristol scale.'],
     };
   }
-  const peakTypes = listPeakIndexes(bristolCounts).map(index => BRISTOL_TYPES[index]);
+  const peakTypes = listPeakIndexes(bristolCounts).map(
+    index => BRISTOL_TYPES[index],
+  );
   const [{ value, name }] = peakTypes;
   const summary = BRISTOL_TYPES.map(
-    (type, index) => `Type ${type.value}, ${type.name}: ${formatCount(bristolCounts[index], 'stool')}.`,
+    (type, index) =>
+      `Type ${type.value}, ${type.name}: ${formatCount(
+        bristolCounts[index],
+        'stool',
+      )}.`,
   ).join(' ');
   if (stoolCount === 1) {
     return {
@@ -118,20 +144,32 @@ export const describeDurations = ({ timedCount, averageSec, longestSec }) => {
   return {
     figure: formatDuration(averageSec),
     finding: timedCount === 1 ? 'for your one timed visit' : 'on average',
-    details: timedCount === 1 ? [] : [`From ${formatCount(timedCount, 'timed visit')}`],
-    summary: `Average ${formatDuration(averageSec)}. Longest ${formatDuration(longestSec)}.`,
+    details:
+      timedCount === 1
+        ? []
+        : [`From ${formatCount(timedCount, 'timed visit')}`],
+    summary: `Average ${formatDuration(averageSec)}. Longest ${formatDuration(
+      longestSec,
+    )}.`,
   };
 };
 
 export const describeStreaks = ({ currentDayCount, bestDayCount }) => {
   if (bestDayCount === 0) {
-    return { finding: 'No streak yet', details: ['Log a visit each day to build one.'] };
+    return {
+      finding: 'No streak yet',
+      details: ['Log a visit each day to build one.'],
+    };
   }
   const bestText = formatCount(bestDayCount, 'day');
   const currentText = formatCount(currentDayCount, 'day');
   const summary = `Current streak ${currentText}. Best streak ${bestText}.`;
   if (currentDayCount === 0) {
-    return { finding: 'No streak running', details: ['Log a visit today to start a new one.'], summary };
+    return {
+      finding: 'No streak running',
+      details: ['Log a visit today to start a new one.'],
+      summary,
+    };
   }
   return {
     figure: currentText,
@@ -139,7 +177,10 @@ export const describeStreaks = ({ currentDayCount, bestDayCount }) => {
     details: [
       currentDayCount === bestDayCount
         ? 'This is your best streak.'
-        : `${formatCount(bestDayCount - currentDayCount, 'more day')} to match your best`,
+        : `${formatCount(
+            bestDayCount - currentDayCount,
+            'more day',
+          )} to match your best`,
     ],
     summary,
   };

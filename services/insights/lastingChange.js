@@ -19,17 +19,24 @@ const isMostlyInGroup = (bristolCounts, group) => {
  * of the three weeks that end `today`, or else null. Days up to and including
  * `dismissedDate` (null if never dismissed) do not count.
  */
-export const findLastingChange = async ({ database }, { today, dismissedDate }) => {
+export const findLastingChange = async (
+  { database },
+  { today, dismissedDate },
+) => {
   const weeks = WEEK_END_OFFSETS.map(offset =>
     getTrailingRange(addLocalDays(today, offset), WEEK_DAY_COUNT),
   );
   if (dismissedDate !== null && weeks[0].fromDate <= dismissedDate) {
     return null;
   }
-  const weeklyCounts = await Promise.all(weeks.map(week => countStoolsByType(database, week)));
+  const weeklyCounts = await Promise.all(
+    weeks.map(week => countStoolsByType(database, week)),
+  );
   return (
     ['hard', 'loose'].find(group =>
-      weeklyCounts.every(bristolCounts => isMostlyInGroup(bristolCounts, group)),
+      weeklyCounts.every(bristolCounts =>
+        isMostlyInGroup(bristolCounts, group),
+      ),
     ) ?? null
   );
 };

@@ -18,8 +18,13 @@ const countLongestRun = days => {
 /** Returns the figures of a shareable card. They include no notes, flags or blood. */
 export const loadReportSummary = async (platform, { period, today }) => {
   const range = getPeriodRange(period);
-  const { days, visitCount, trackedDayCount } = await loadDailyCounts(platform, range);
-  const futureDays = days.filter(day => day.localDate > today && day.visitCount === 0);
+  const { days, visitCount, trackedDayCount } = await loadDailyCounts(
+    platform,
+    range,
+  );
+  const futureDays = days.filter(
+    day => day.localDate > today && day.visitCount === 0,
+  );
   return {
     period,
     today,

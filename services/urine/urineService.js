@@ -25,6 +25,9 @@ export const loadUrineStatistics = async ({ database }, period) =>
 /** `dates` is `{today, dismissedDate}`. */
 export const isDarkUrineAdvisoryDue = async ({ database }, dates) =>
   hasDarkRun(
-    await listReadings(database, getTrailingRange(dates.today, DARK_RUN_WINDOW_DAY_COUNT)),
+    await listReadings(
+      database,
+      getTrailingRange(dates.today, DARK_RUN_WINDOW_DAY_COUNT),
+    ),
     dates,
   );

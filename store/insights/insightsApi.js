@@ -1,8 +1,17 @@
-import { dismissAdvisory, loadAdvisory } from '../../services/insights/advisoryService';
-import { loadDailyCounts, loadPatterns, loadStreaks } from '../../services/insights/insightsQueries';
+import {
+  dismissAdvisory,
+  loadAdvisory,
+} from '../../services/insights/advisoryService';
+import {
+  loadDailyCounts,
+  loadPatterns,
+  loadStreaks,
+} from '../../services/insights/insightsQueries';
 import { defineRecordsQuery, localApi, RECORDS_TAG } from '../localApi';
 
-const getAdvisoryTags = (result, error, { name }) => [{ type: RECORDS_TAG, id: `${name}Advisory` }];
+const getAdvisoryTags = (result, error, { name }) => [
+  { type: RECORDS_TAG, id: `${name}Advisory` },
+];
 
 export const {
   useGetDailyCountsQuery,

@@ -5,7 +5,6 @@ import {
 } from '../../services/urine/urineService';
 import { defineRecordsQuery, localApi } from '../localApi';
 
-
 export const {
   useGetPreviousReadingQuery,
   useGetDayReadingsQuery,

@@ -20,8 +20,21 @@ export const MonthGrid = ({ summary, firstWeekday }) => {
     const y = GRID_FRAME.y + HEADER_HEIGHT + row * (height + GAP);
     return (
       <G key={localDate} opacity={opacity}>
-        <Rect x={getX(column)} y={y} width={width} height={height} rx={7} fill={fill} />
-        <CardText x={getX(column) + width / 2} y={y + height / 2 + 3.6} size={10} fill={textColor} textAnchor="middle">
+        <Rect
+          x={getX(column)}
+          y={y}
+          width={width}
+          height={height}
+          rx={7}
+          fill={fill}
+        />
+        <CardText
+          x={getX(column) + width / 2}
+          y={y + height / 2 + 3.6}
+          size={10}
+          fill={textColor}
+          textAnchor="middle"
+        >
           {formatLocalDate(localDate, 'd')}
         </CardText>
       </G>
@@ -43,7 +56,11 @@ export const MonthGrid = ({ summary, firstWeekday }) => {
         </CardText>
       ))}
       {weeks.flatMap((week, row) =>
-        week.map((localDate, column) => toMonth(localDate) === summary.period && renderDay(localDate, column, row)),
+        week.map(
+          (localDate, column) =>
+            toMonth(localDate) === summary.period &&
+            renderDay(localDate, column, row),
+        ),
       )}
     </G>
   );

@@ -32,11 +32,18 @@ const DAY_LEVELS = [
 
 /** Returns `localDate => {fill, textColor, opacity}`: darker for more visits, faint after today. */
 export const createDayStyler = ({ days, today }) => {
-  const countsByDate = new Map(days.map(day => [day.localDate, day.visitCount]));
+  const countsByDate = new Map(
+    days.map(day => [day.localDate, day.visitCount]),
+  );
   const loggedCounts = [...countsByDate.values()].filter(count => count > 0);
   const minCount = Math.min(...loggedCounts);
   const countSpan = Math.max(...loggedCounts) - minCount;
-  const getLevel = count => 1 + Math.round((DAY_LEVELS.length - 2) * (countSpan ? (count - minCount) / countSpan : 0.5));
+  const getLevel = count =>
+    1 +
+    Math.round(
+      (DAY_LEVELS.length - 2) *
+        (countSpan ? (count - minCount) / countSpan : 0.5),
+    );
 
   return localDate => {
     const count = countsByDate.get(localDate);

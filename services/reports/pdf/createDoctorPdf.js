@@ -1,5 +1,6 @@
 import { listVisits } from '../../../repositories/visitRepository';
 import { UserError } from '../../../utils/errors';
+import { yieldToEventLoop } from '../../../utils/yieldToEventLoop';
 import { formatPeriod } from '../reportPeriod';
 import { loadDoctorSummary } from '../reportQueries';
 import { createPdfWriter } from './createPdfWriter';
@@ -10,8 +11,6 @@ import { PAGE, PDF_COLORS } from './pdfStyle';
 const VISITS_PER_QUERY = 200;
 const ROWS_PER_YIELD = 25;
 const FOOTERS_PER_YIELD = 20;
-
-const yieldToEventLoop = () => new Promise(resolve => setTimeout(resolve, 0));
 
 /** Splits `days` into date ranges of about `VISITS_PER_QUERY` visits. */
 const listQueryRanges = days =>
@@ -31,8 +30,15 @@ const drawFooters = async (writer, title) => {
   const style = { y: PAGE.bottom + 24, color: PDF_COLORS.muted };
   for (let index = 0; index < pageCount; index++) {
     writer.selectPage(index);
-    writer.drawText(`${title} · Logged with Twoply · Not a diagnosis`, { ...style, x: PAGE.margin });
-    writer.drawText(`Page ${index + 1} of ${pageCount}`, { ...style, x: PAGE.width - PAGE.margin, anchor: 1 });
+    writer.drawText(`${title} · Logged with Twoply · Not a diagnosis`, {
+      ...style,
+      x: PAGE.margin,
+    });
+    writer.drawText(`Page ${index + 1} of ${pageCount}`, {
+      ...style,
+      x: PAGE.width - PAGE.margin,
+      anchor: 1,
+    });
     if (index % FOOTERS_PER_YIELD === 0) {
       await yieldToEventLoop();
     }
@@ -45,16 +51,26 @@ const drawFooters = async (writer, title) => {
  * `renderTextImage({text, maxWidth, fontSize, lineHeight})` resolves to
  * `{base64, width, height}`: a JPEG of `text` and its size in PDF points.
  */
-export const createDoctorPdf = async (platform, { period, today, renderTextImage, onProgress, signal }) => {
+export const createDoctorPdf = async (
+  platform,
+  { period, today, renderTextImage, onProgress, signal },
+) => {
   const summary = await loadDoctorSummary(platform, { period, today });
   if (summary.visitCount === 0) {
-    throw new UserError('empty_period', `There are no visits in ${formatPeriod(period)}.`);
+    throw new UserError(
+      'empty_period',
+      `There are no visits in ${formatPeriod(period)}.`,
+    );
   }
   const title = `Toilet visit record, ${formatPeriod(period)}`;
   const writer = await createPdfWriter(platform, title);
   writer.addPage();
   const appendVisit = createVisitTable(writer, {
-    top: drawHeading(writer, 'Every visit', drawSummary(writer, summary, title)),
+    top: drawHeading(
+      writer,
+      'Every visit',
+      drawSummary(writer, summary, title),
+    ),
     uses24HourClock: platform.locale.uses24HourClock(),
     renderTextImage,
   });

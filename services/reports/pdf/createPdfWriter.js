@@ -22,7 +22,11 @@ import { BODY_SIZE, PAGE, PDF_COLORS } from './pdfStyle';
 const roundNumber = value => Math.round(value * 1000) / 1000;
 
 const setFillColor = hex =>
-  setFillingRgbColor(...[1, 3, 5].map(start => roundNumber(parseInt(hex.slice(start, start + 2), 16) / 255)));
+  setFillingRgbColor(
+    ...[1, 3, 5].map(start =>
+      roundNumber(parseInt(hex.slice(start, start + 2), 16) / 255),
+    ),
+  );
 
 const toBottomUp = y => roundNumber(PAGE.height - y);
 
@@ -45,7 +49,9 @@ export const createPdfWriter = async (platform, title) => {
   const flushPage = () => {
     if (operators.length > 0) {
       const { context } = document;
-      page.node.addContentStream(context.register(context.flateStream(`${operators.join('\n')}\n`)));
+      page.node.addContentStream(
+        context.register(context.flateStream(`${operators.join('\n')}\n`)),
+      );
       operators = [];
     }
   };
@@ -58,7 +64,9 @@ export const createPdfWriter = async (platform, title) => {
     addPage: () => {
       flushPage();
       page = document.addPage([PAGE.width, PAGE.height]);
-      [regularFont, boldFont].forEach(font => page.node.setFontDictionary(PDFName.of(font.name), font.ref));
+      [regularFont, boldFont].forEach(font =>
+        page.node.setFontDictionary(PDFName.of(font.name), font.ref),
+      );
     },
 
     selectPage: index => {
@@ -67,7 +75,17 @@ export const createPdfWriter = async (platform, title) => {
     },
 
     /** `anchor` is the fraction of the text's width that lies left of `x`. */
-    drawText: (text, { x, y, size = BODY_SIZE, color = PDF_COLORS.text, isBold = false, anchor = 0 }) => {
+    drawText: (
+      text,
+      {
+        x,
+        y,
+        size = BODY_SIZE,
+        color = PDF_COLORS.text,
+        isBold = false,
+        anchor = 0,
+      },
+    ) => {
       const font = isBold ? boldFont : regularFont;
       const left = anchor ? x - anchor * font.measureText(text, size) : x;
       operators.push(
@@ -81,7 +99,11 @@ export const createPdfWriter = async (platform, title) => {
     },
 
     drawRectangle: ({ x, y, width, height, color }) => {
-      operators.push(setFillColor(color), rectangle(x, toBottomUp(y + height), width, height), fill());
+      operators.push(
+        setFillColor(color),
+        rectangle(x, toBottomUp(y + height), width, height),
+        fill(),
+      );
     },
 
     drawImage: (image, { x, y, width, height }) => {
@@ -89,7 +111,14 @@ export const createPdfWriter = async (platform, title) => {
       page.node.setXObject(PDFName.of(name), image.ref);
       operators.push(
         pushGraphicsState(),
-        concatTransformationMatrix(width, 0, 0, height, x, toBottomUp(y + height)),
+        concatTransformationMatrix(
+          width,
+          0,
+          0,
+          height,
+          x,
+          toBottomUp(y + height),
+        ),
         drawObject(name),
         popGraphicsState(),
       );

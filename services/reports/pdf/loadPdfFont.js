@@ -8,7 +8,9 @@ const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/;
  * character at a time, because shaping every cell is too slow on a phone.
  */
 export const loadPdfFont = async ({ fontFiles }, document, fontName) => {
-  const font = await document.embedFont(await fontFiles.readFont(fontName), { subset: true });
+  const font = await document.embedFont(await fontFiles.readFont(fontName), {
+    subset: true,
+  });
   const codePoints = new Set(font.getCharacterSet());
   const glyphsByCharacter = new Map();
 
@@ -27,9 +29,19 @@ export const loadPdfFont = async ({ fontFiles }, document, fontName) => {
     ref: font.ref,
     canDrawText: text =>
       !COMBINING_MARK_PATTERN.test(text) &&
-      [...text].every(character => character === '\n' || codePoints.has(character.codePointAt(0))),
+      [...text].every(
+        character =>
+          character === '\n' || codePoints.has(character.codePointAt(0)),
+      ),
     measureText: (text, size) =>
-      size * [...text].reduce((width, character) => width + getGlyph(character).unitWidth, 0),
-    encodeText: text => PDFHexString.of([...text].map(character => getGlyph(character).code).join('')),
+      size *
+      [...text].reduce(
+        (width, character) => width + getGlyph(character).unitWidth,
+        0,
+      ),
+    encodeText: text =>
+      PDFHexString.of(
+        [...text].map(character => getGlyph(character).code).join(''),
+      ),
   };
 };

@@ -24,7 +24,10 @@ export const normalizeNote = note => {
 };
 
 export const wrapCellText = (writer, text, maxWidth) =>
-  wrapText(text, line => writer.regularFont.measureText(line, BODY_SIZE) <= maxWidth);
+  wrapText(
+    text,
+    line => writer.regularFont.measureText(line, BODY_SIZE) <= maxWidth,
+  );
 
 /**
  * Returns `layOutNote(note)`, which resolves to `{lines, height}`, or to
@@ -42,7 +45,11 @@ export const createNoteLayout = (writer, { maxWidth, renderTextImage }) => {
       lineHeight: LINE_HEIGHT,
     });
     const scale = Math.min(1, MAX_IMAGE_HEIGHT / height);
-    return { image: await writer.embedJpeg(base64), width: width * scale, height: height * scale };
+    return {
+      image: await writer.embedJpeg(base64),
+      width: width * scale,
+      height: height * scale,
+    };
   };
 
   return async note => {

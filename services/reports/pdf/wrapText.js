@@ -14,7 +14,8 @@ const splitWord = (word, canFit) => {
 const wrapParagraph = (paragraph, canFit) => {
   const lines = [];
   for (const word of paragraph.split(' ')) {
-    const extendedLine = lines.length > 0 && `${lines[lines.length - 1]} ${word}`;
+    const extendedLine =
+      lines.length > 0 && `${lines[lines.length - 1]} ${word}`;
     if (extendedLine && canFit(extendedLine)) {
       lines[lines.length - 1] = extendedLine;
     } else {
@@ -25,4 +26,5 @@ const wrapParagraph = (paragraph, canFit) => {
 };
 
 /** Returns the lines of `text` for which `canFit(line)` holds. A word longer than a line is split. */
-export const wrapText = (text, canFit) => text.split('\n').flatMap(paragraph => wrapParagraph(paragraph, canFit));
+export const wrapText = (text, canFit) =>
+  text.split('\n').flatMap(paragraph => wrapParagraph(paragraph, canFit));

@@ -7,6 +7,7 @@ import { refreshRecords } from '../../../store/refreshRecords';
 import { updateSettings } from '../../../store/settingsSlice';
 import { createTestPlatform } from '../../helpers/createTestPlatform';
 import { silenceWarnings } from '../../helpers/logging';
+import { grantMembership } from '../../helpers/membership';
 import {
   killApp,
   press,
@@ -27,6 +28,7 @@ const createDay = (day, colours, urineFlags = []) =>
 
 const renderWithVisits = async (element, visits) => {
   const platform = await createTestPlatform();
+  grantMembership(platform);
   await seedVisits(platform, visits);
   return renderComponent(element, platform);
 };
@@ -123,7 +125,7 @@ describe('Insights', () => {
 
   test('recovers from a failed read', async () => {
     const { platform } = await renderWithVisits(insightsScreen, visits);
-    platform.database.failWhen(() => true);
+    platform.database.failWhen(sql => sql.includes('urine_colour'));
     await press('30 days');
     platform.database.stopFailing();
     await press('Try again');

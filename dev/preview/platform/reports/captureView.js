@@ -10,13 +10,17 @@ let fontCssPromise;
 const loadFontCss = async () => {
   const rules = Object.values(fonts).map(
     async fontName =>
-      `@font-face { font-family: ${fontName}; src: url(data:font/ttf;base64,${await readFont(fontName)}); }`,
+      `@font-face { font-family: ${fontName}; src: url(data:font/ttf;base64,${await readFont(
+        fontName,
+      )}); }`,
   );
   return (await Promise.all(rules)).join('');
 };
 
 const listHtmlElements = root =>
-  [root, ...root.querySelectorAll('*')].filter(element => element instanceof HTMLElement);
+  [root, ...root.querySelectorAll('*')].filter(
+    element => element instanceof HTMLElement,
+  );
 
 const cloneWithStyles = view => {
   const clone = view.cloneNode(true);
@@ -24,7 +28,10 @@ const cloneWithStyles = view => {
   listHtmlElements(view).forEach((element, index) => {
     const style = getComputedStyle(element);
     for (const name of style) {
-      clonedElements[index].style.setProperty(name, style.getPropertyValue(name));
+      clonedElements[index].style.setProperty(
+        name,
+        style.getPropertyValue(name),
+      );
     }
   });
   return clone;
