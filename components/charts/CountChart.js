@@ -10,8 +10,6 @@ const MAX_LABELLED_BAR_COUNT = 7;
 // Also the lowest top of the axis, which keeps every tick a whole number.
 const TICK_COUNT = 3;
 const LABEL_SIZE = typography.micro.fontSize;
-// The library reserves this much at the left for an axis, even a hidden one.
-const HIDDEN_AXIS_WIDTH = 4;
 
 const CHART_THEME = {
   background: colors.surface,
@@ -97,8 +95,8 @@ const styles = StyleSheet.create({
   // The negative margins cancel the library's own padding.
   chart: {
     height: HEIGHT,
-    marginHorizontal: -spacing.md,
+    marginHorizontal: -spacing.sm,
     marginBottom: -spacing.sm,
   },
-  withoutAxis: { marginLeft: -spacing.md - HIDDEN_AXIS_WIDTH },
+  withoutAxis: { marginLeft: -spacing.lg, marginRight: -spacing.lg },
 });

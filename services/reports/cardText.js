@@ -1,4 +1,4 @@
-import { formatCount, formatInteger, formatTimer } from '../../utils/format';
+import { formatCount, formatDuration, formatInteger } from '../../utils/format';
 import { listPeakIndexes } from '../insights/counts';
 import { formatDailyAverage, formatHour } from '../insights/insightsText';
 import { formatPeriod, getPeriodUnit } from './reportPeriod';
@@ -21,10 +21,10 @@ export const getCardText = (summary, uses24HourClock) => {
     totalUnit: visitCount === 1 ? 'visit' : 'visits',
     figures: [
       { value: formatDailyAverage(summary), label: 'a day' },
-      { value: String(bestStreakDayCount), label: 'day best streak' },
+      { value: formatCount(bestStreakDayCount, 'day'), label: 'best streak' },
       durations.timedCount > 0 && {
-        value: formatTimer(Math.round(durations.averageSec)),
-        label: 'average time',
+        value: formatDuration(durations.averageSec),
+        label: 'on average',
       },
     ].filter(Boolean),
     highlight: describeHighlight(summary, uses24HourClock),

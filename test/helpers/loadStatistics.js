@@ -1,4 +1,8 @@
-import { loadDailyCounts, loadPatterns, loadStreaks } from '../../services/insights/insightsQueries';
+import {
+  loadDailyCounts,
+  loadPatterns,
+  loadStreaks,
+} from '../../services/insights/insightsQueries';
 
 /** The app's own figures, in the shape of `calculateReferenceStatistics`. */
 export const loadStatistics = async (platform, range) => ({

@@ -1,4 +1,9 @@
-import { addLocalDays, listLocalDates, toDayNumber, toLocalHour } from '../../utils/dates';
+import {
+  addLocalDays,
+  listLocalDates,
+  toDayNumber,
+  toLocalHour,
+} from '../../utils/dates';
 
 const countStreakEndingOn = (dayNumbers, lastDayNumber) => {
   let dayCount = 0;
@@ -17,7 +22,10 @@ export const calculateReferenceStatistics = (visits, range) => {
   const timedDurations = [];
 
   for (const visit of visits) {
-    countsByDate.set(visit.localDate, (countsByDate.get(visit.localDate) ?? 0) + 1);
+    countsByDate.set(
+      visit.localDate,
+      (countsByDate.get(visit.localDate) ?? 0) + 1,
+    );
     if (visit.localDate >= fromDate && visit.localDate <= today) {
       hourCounts[toLocalHour(visit.startedAt, visit.utcOffsetMinutes)]++;
       if (visit.bristol !== null) {
@@ -36,12 +44,17 @@ export const calculateReferenceStatistics = (visits, range) => {
   const timedCount = timedDurations.length;
 
   return {
-    days: listLocalDates(range).map(localDate => ({ localDate, visitCount: countsByDate.get(localDate) ?? 0 })),
+    days: listLocalDates(range).map(localDate => ({
+      localDate,
+      visitCount: countsByDate.get(localDate) ?? 0,
+    })),
     hourCounts,
     bristolCounts,
     durations: {
       timedCount,
-      averageSec: timedCount ? timedDurations.reduce((sum, value) => sum + value) / timedCount : null,
+      averageSec: timedCount
+        ? timedDurations.reduce((sum, value) => sum + value) / timedCount
+        : null,
       longestSec: timedCount ? Math.max(...timedDurations) : null,
     },
     currentDayCount:

@@ -19,7 +19,7 @@ export const MonthGrid = ({ summary, firstWeekday }) => {
     const { fill, textColor, opacity } = getDayStyle(localDate);
     const y = GRID_FRAME.y + HEADER_HEIGHT + row * (height + GAP);
     return (
-      <G key={localDate} opacity={opacity}>
+      <G key={localDate}>
         <Rect
           x={getX(column)}
           y={y}
@@ -27,6 +27,7 @@ export const MonthGrid = ({ summary, firstWeekday }) => {
           height={height}
           rx={7}
           fill={fill}
+          fillOpacity={opacity}
         />
         <CardText
           x={getX(column) + width / 2}

@@ -28,11 +28,18 @@ const MARGIN = 20;
 const CONTENT_WIDTH = CARD_SIZE.width - 2 * MARGIN;
 const TILE_GAP = 8;
 
-// The total shrinks from five characters, to stay clear of the companion.
-const getTotalSize = total => Math.min(66, 300 / total.length);
+// A bold DM Sans character is at most about this fraction of the font size wide.
+const CHARACTER_WIDTH_RATIO = 0.58;
+const HEADLINE_WIDTH = 176;
+
+const fitFontSize = (text, maxSize, maxWidth) =>
+  Math.min(maxSize, maxWidth / (CHARACTER_WIDTH_RATIO * text.length));
 
 const FigureTiles = ({ figures }) => {
   const width = (CONTENT_WIDTH + TILE_GAP) / figures.length - TILE_GAP;
+  const valueSize = Math.min(
+    ...figures.map(({ value }) => fitFontSize(value, 21, width)),
+  );
   return figures.map(({ value, label }, index) => (
     <G
       key={label}
@@ -45,7 +52,7 @@ const FigureTiles = ({ figures }) => {
         fill={CARD_COLORS.tile}
         fillOpacity={0.6}
       />
-      <CardText x={width / 2} y={26} size={21} textAnchor="middle">
+      <CardText x={width / 2} y={26} size={valueSize} textAnchor="middle">
         {value}
       </CardText>
       <CardText
@@ -113,13 +120,17 @@ export const ReportCard = memo(({ summary, width }) => {
         >
           {text.kicker}
         </CardText>
-        <CardText x={MARGIN} y={62} size={25}>
+        <CardText
+          x={MARGIN}
+          y={62}
+          size={fitFontSize(text.title, 25, HEADLINE_WIDTH)}
+        >
           {text.title}
         </CardText>
         <CardText
           x={MARGIN - 2}
           y={136}
-          size={getTotalSize(text.total)}
+          size={fitFontSize(text.total, 66, HEADLINE_WIDTH)}
           fill={CARD_COLORS.figure}
         >
           {text.total}

@@ -23,7 +23,7 @@ export const CARD_COLORS = {
 };
 
 const DAY_LEVELS = [
-  { fill: palette.paperShade, textColor: colors.outline },
+  { fill: palette.paperShade, textColor: colors.textOnLightMuted },
   { fill: '#C9E3CB', textColor: colors.textOnLight },
   { fill: '#9CC7A2', textColor: colors.textOnLight },
   { fill: '#6FA27A', textColor: colors.textOnLight },

@@ -1,9 +1,15 @@
+import { NavigationContainer } from '@react-navigation/native';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { InsightsScreen } from '../../../screens/InsightsScreen';
 import { createTestPlatform } from '../../helpers/createTestPlatform';
 import { silenceWarnings } from '../../helpers/logging';
 import { grantMembership } from '../../helpers/membership';
-import { killApp, press, renderApp, renderComponent } from '../../helpers/renderApp';
+import {
+  killApp,
+  press,
+  renderApp,
+  renderComponent,
+} from '../../helpers/renderApp';
 import { listAllVisits, seedVisits } from '../../helpers/visits';
 
 const HIDDEN = { includeHiddenElements: true };
@@ -24,15 +30,21 @@ const renderInsights = async (visits, { isMember = true } = {}) => {
     grantMembership(platform);
   }
   await seedVisits(platform, visits);
-  await renderComponent(<InsightsScreen navigation={navigation} />, platform);
+  await renderComponent(
+    <NavigationContainer>
+      <InsightsScreen navigation={navigation} />
+    </NavigationContainer>,
+    platform,
+  );
   return platform;
 };
 
-const expectTexts = texts => texts.forEach(text => expect(screen.getByText(text)).toBeOnTheScreen());
+const expectTexts = texts =>
+  texts.forEach(text => expect(screen.getByText(text)).toBeOnTheScreen());
 
 test('Acceptance check 9: offline, a visit is logged and Insights shows it', async () => {
   const platform = await createTestPlatform();
-  platform.network.setConnected(false);
+  platform.network.setOnline(false);
   await renderApp(platform);
   await press('Start');
   await press('Finish');
@@ -60,7 +72,11 @@ describe('a member', () => {
 
   test('sees each finding for one visit', async () => {
     await renderInsights(VISITS.slice(2, 3));
-    expectTexts(['07:00 is the hour of your one visit', 'Type 4 smooth and soft', '5 min for your one timed visit']);
+    expectTexts([
+      '07:00 is the hour of your one visit',
+      'Type 4 smooth and soft',
+      '5 min for your one timed visit',
+    ]);
   });
 
   test('sees each finding for no visits', async () => {
@@ -88,10 +104,14 @@ describe('a member', () => {
   test('gets a bar for each of 30 days and 24 hours', async () => {
     await renderInsights(VISITS);
     await press('30 days');
-    screen
-      .getAllByTestId('count-chart', HIDDEN)
-      .forEach(chart => fireEvent(chart.parent, 'layout', { nativeEvent: { layout: { width: 340 } } }));
-    expect(screen.root.findAll(node => node.type.name === 'CountBar')).toHaveLength(54);
+    screen.getAllByTestId('count-chart', HIDDEN).forEach(chart =>
+      fireEvent(chart.parent, 'layout', {
+        nativeEvent: { layout: { width: 340 } },
+      }),
+    );
+    expect(
+      screen.root.findAll(node => node.type.name === 'CountBar'),
+    ).toHaveLength(54);
   });
 
   test('recovers from a failed read', async () => {
@@ -108,15 +128,21 @@ describe('a non-member', () => {
   test('sees the 7-day chart and the streaks, and no other figure', async () => {
     await renderInsights(VISITS, { isMember: false });
     expectTexts(['0.6 visits a day', '3 days in a row']);
-    expect(screen.getAllByRole('img')).toHaveLength(2);
-    expect(screen.getAllByLabelText(/^Unlock .* with Membership$/)).toHaveLength(4);
+    expect(
+      screen.queryAllByLabelText(/07:00|Type 4|Average|Colour 2/, HIDDEN),
+    ).toEqual([]);
+    expect(
+      screen.getAllByLabelText(/^Unlock .* with Membership$/),
+    ).toHaveLength(4);
   });
 
   test('causes no query by choosing 30 days', async () => {
     const { database } = await renderInsights(VISITS, { isMember: false });
     const querySpy = jest.spyOn(database, 'query');
     await press('30 days');
-    expect(screen.getByLabelText('Unlock Visits per day with Membership')).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText('Unlock Visits per day with Membership'),
+    ).toBeOnTheScreen();
     expect(querySpy).not.toHaveBeenCalled();
   });
 
@@ -129,7 +155,10 @@ describe('a non-member', () => {
 
 describe('the lasting-change advisory', () => {
   const TITLE = 'Mostly loose for three weeks';
-  const looseVisits = ['01', '02', '08', '09', '15', '16'].map(day => ({ at: `2026-06-${day}T07:00:00Z`, bristol: 6 }));
+  const looseVisits = ['01', '02', '08', '09', '15', '16'].map(day => ({
+    at: `2026-06-${day}T07:00:00Z`,
+    bristol: 6,
+  }));
 
   test('is free, suggests a doctor and names no condition', async () => {
     await renderInsights(looseVisits, { isMember: false });

@@ -1,3 +1,4 @@
+import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DarkUrineAdvisory } from '../../../components/urine/DarkUrineAdvisory';
 import { TodayDrops } from '../../../components/urine/TodayDrops';
@@ -40,7 +41,11 @@ describe('Insights', () => {
   silenceWarnings();
 
   const navigation = { navigate: jest.fn() };
-  const insightsScreen = <InsightsScreen navigation={navigation} />;
+  const insightsScreen = (
+    <NavigationContainer>
+      <InsightsScreen navigation={navigation} />
+    </NavigationContainer>
+  );
   const visits = [
     ...createDay('05', [2, 5, 5, 5, 5]),
     ...createDay('15', [2, 2, 3]),

@@ -6,7 +6,10 @@ import { seedVisits } from '../../helpers/visits';
 const TODAY = '2026-06-17';
 
 /** Each of `weeks`, oldest first, is a string of Bristol types, logged on its day `dayIndex`. */
-const findChange = async (weeks, { dayIndex = 3, dismissedDate = null } = {}) => {
+const findChange = async (
+  weeks,
+  { dayIndex = 3, dismissedDate = null } = {},
+) => {
   const platform = await createTestPlatform();
   await seedVisits(
     platform,
@@ -38,13 +41,20 @@ test.each([
   [6, 'hard'],
   [7, null],
 ])('stools on day %i of each week give %s', async (dayIndex, expectedGroup) => {
-  expect(await findChange(['11', '11', '11'], { dayIndex })).toBe(expectedGroup);
+  expect(await findChange(['11', '11', '11'], { dayIndex })).toBe(
+    expectedGroup,
+  );
 });
 
 test.each([
   [-20, null],
   [-21, 'hard'],
-])('a dismissal %i days from today gives %s', async (dayOffset, expectedGroup) => {
-  const dismissedDate = addLocalDays(TODAY, dayOffset);
-  expect(await findChange(['11', '11', '11'], { dismissedDate })).toBe(expectedGroup);
-});
+])(
+  'a dismissal %i days from today gives %s',
+  async (dayOffset, expectedGroup) => {
+    const dismissedDate = addLocalDays(TODAY, dayOffset);
+    expect(await findChange(['11', '11', '11'], { dismissedDate })).toBe(
+      expectedGroup,
+    );
+  },
+);

@@ -17,12 +17,21 @@ afterEach(() => jest.restoreAllMocks());
 test.each([
   ['ios', { width: 360, height: 450 }],
   ['android', { width: 1080, height: 1350 }],
-])('on %s a 3x screen asks for 1080 x 1350 pixels as %j', (platformName, expectedSize) => {
-  jest.replaceProperty(Platform, 'OS', platformName);
-  jest.spyOn(PixelRatio, 'get').mockReturnValue(3);
-  viewCapture.captureView(7, { format: 'png', pixelSize: { width: 1080, height: 1350 } });
-  expect(captureRef).toHaveBeenLastCalledWith(7, expect.objectContaining({ result: 'base64', ...expectedSize }));
-});
+])(
+  'on %s a 3x screen asks for 1080 x 1350 pixels as %j',
+  (platformName, expectedSize) => {
+    jest.replaceProperty(Platform, 'OS', platformName);
+    jest.spyOn(PixelRatio, 'get').mockReturnValue(3);
+    viewCapture.captureView(7, {
+      format: 'png',
+      pixelSize: { width: 1080, height: 1350 },
+    });
+    expect(captureRef).toHaveBeenLastCalledWith(
+      7,
+      expect.objectContaining({ result: 'base64', ...expectedSize }),
+    );
+  },
+);
 
 test.each([
   ['ios', '/Twoply.app/DMSans-Bold.ttf', readFile],
