@@ -1,8 +1,9 @@
+import json
 from unittest.mock import ANY
 
 import pytest
 
-from tests.helpers import dump_database, get_outcome
+from tests.helpers import build_body, dump_database, get_outcome
 from twoply_server.notes import service
 
 
@@ -93,3 +94,13 @@ def test_wall_is_bounded_and_newest_first(user, friend, monkeypatch):
         friend.send_note(user, text=text)
 
     assert [note["text"] for note in user.get_json("/notes")] == ["c", "b"]
+
+
+def test_lone_surrogate_is_refused(client, user, friend):
+    response = client.post(
+        "/notes",
+        content=json.dumps(build_body("/notes", friend, text="a\ud83d")),
+        headers={**user.headers, "Content-Type": "application/json"},
+    )
+
+    assert get_outcome(response) == "invalid_request"
