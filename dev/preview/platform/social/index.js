@@ -1,5 +1,11 @@
 import axios, { AxiosError } from 'axios';
+import { createPollingPush } from '../../../../platform/social/createPollingPush';
 import { createHttpClient } from '../../../../repositories/api/createHttpClient';
+import { socialCacheRecord } from '../../../../repositories/social/socialRecords';
+import { createDemoFriend } from '../../../social/createDemoFriend';
+import { createFakePush } from '../../../social/createFakePush';
+import { appState } from '../appState';
+import { keyValueStore } from '../keyValueStore';
 
 const API_URL = `http://127.0.0.1:${import.meta.env.API_PORT}`;
 
@@ -16,5 +22,17 @@ export const createSocialStandIns = ({ network }) => {
     }
     return sendRequest(config);
   };
-  return { http: createHttpClient({ apiUrl: API_URL, adapter }) };
+  const push = createFakePush(createPollingPush({ appState, network }));
+
+  return {
+    clipboard: { copyText: text => navigator.clipboard.writeText(text) },
+    demoFriend: createDemoFriend({
+      http: createHttpClient({ apiUrl: API_URL }),
+      keyValueStore,
+      push,
+      getUserProfile: () => socialCacheRecord.read(keyValueStore).profile,
+    }),
+    http: createHttpClient({ apiUrl: API_URL, adapter }),
+    push,
+  };
 };

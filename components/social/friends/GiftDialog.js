@@ -1,0 +1,79 @@
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { MAX_GIFT_ROLLS } from '../../../constants/social';
+import { usePlatform } from '../../../context/PlatformContext';
+import { useFieldForm } from '../../../hooks/social/useFieldForm';
+import { giftAmountSchema } from '../../../services/social/inputSchemas';
+import {
+  selectAllowance,
+  selectSpendableRolls,
+} from '../../../store/social/socialSelectors';
+import { sendGift } from '../../../store/social/socialThunks';
+import { spacing } from '../../../theme';
+import { formatCount } from '../../../utils/format';
+import { SpotIllustration } from '../../art/SpotIllustration';
+import { Chip } from '../../common/Chip';
+import { ConfirmDialog } from '../../common/ConfirmDialog';
+import { TextField } from '../../common/TextField';
+
+const PRESET_AMOUNTS = [5, 10, 25, MAX_GIFT_ROLLS];
+
+export const GiftDialog = ({ friend, onClose }) => {
+  const dispatch = useDispatch();
+  const { haptics } = usePlatform();
+  const spendableRolls = useSelector(selectSpendableRolls);
+  const { remainingRolls } = useSelector(selectAllowance);
+
+  const form = useFieldForm({
+    schema: giftAmountSchema,
+    initialValue: String(PRESET_AMOUNTS[0]),
+    onSubmit: async amount => {
+      await dispatch(sendGift({ friend, amount }));
+      haptics.playSuccess();
+      onClose();
+    },
+    failureMessage: 'The gift couldn’t be saved. No rolls were sent.',
+  });
+  const { data: amount } = giftAmountSchema.safeParse(form.value);
+  const spendableText = formatCount(spendableRolls, 'roll');
+
+  return (
+    <ConfirmDialog
+      art={<SpotIllustration name="gift" size={120} />}
+      title={`Send rolls to ${friend.displayName}`}
+      message={`You have ${spendableText} to spend. Today’s limit leaves ${remainingRolls} to give.`}
+      confirmTitle={amount ? `Send ${formatCount(amount, 'roll')}` : 'Send'}
+      isBusy={form.isBusy}
+      onConfirm={form.submit}
+      onCancel={onClose}
+    >
+      <View role="radiogroup" aria-label="Amount" style={styles.presets}>
+        {PRESET_AMOUNTS.map(preset => (
+          <Chip
+            key={preset}
+            title={String(preset)}
+            label={`Gift of ${preset}`}
+            isSelected={preset === amount}
+            onPress={() => form.setValue(String(preset))}
+            style={styles.preset}
+          />
+        ))}
+      </View>
+      <TextField
+        label={`Rolls, from 1 to ${MAX_GIFT_ROLLS}`}
+        value={form.value}
+        error={form.error}
+        keyboardType="number-pad"
+        selectTextOnFocus
+        onChangeText={form.setValue}
+        style={styles.field}
+      />
+    </ConfirmDialog>
+  );
+};
+
+const styles = StyleSheet.create({
+  presets: { flexDirection: 'row', gap: spacing.sm },
+  preset: { flex: 1 },
+  field: { marginBottom: spacing.sm },
+});

@@ -1,0 +1,135 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { usePlatform } from '../../../context/PlatformContext';
+import { useEquippedItems } from '../../../hooks/shop/useEquippedItems';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useToast } from '../../../hooks/useToast';
+import {
+  buildInviteMessage,
+  formatInviteCode,
+} from '../../../services/social/socialText';
+import { colors, radii, spacing } from '../../../theme';
+import { Companion } from '../../art/companions/Companion';
+import { AppText } from '../../common/AppText';
+import { Button } from '../../common/Button';
+import { FieldError } from '../../common/FieldError';
+import { TextButton } from '../../common/TextButton';
+import { NameDialog } from './NameDialog';
+
+const COMPANION_SIZE = 132;
+
+/** The user's companion and a guest, behind a card with the name and code. */
+export const InviteCard = ({ profile: { displayName, inviteCode } }) => {
+  const { clipboard, haptics, share } = usePlatform();
+  const { companionId } = useEquippedItems();
+  const isFocused = useIsFocused();
+  const showToast = useToast();
+  const [isRenaming, setIsRenaming] = useState(false);
+
+  const copying = useAsyncAction(async () => {
+    await clipboard.copyText(formatInviteCode(inviteCode));
+    haptics.playSuccess();
+    showToast({ message: 'Code copied' });
+  }, 'The code couldn’t be copied. Try again.');
+  const sharing = useAsyncAction(
+    () => share.shareText(buildInviteMessage(inviteCode)),
+    'Sharing didn’t open. Copy the code instead.',
+  );
+
+  return (
+    <View>
+      <View style={styles.companions}>
+        <Companion
+          companionId={companionId}
+          size={COMPANION_SIZE}
+          isAnimated={isFocused}
+        />
+        <View style={styles.guest}>
+          <Companion
+            companionId={companionId === 'bunny' ? 'potto' : 'bunny'}
+            size={COMPANION_SIZE}
+            isHappy
+          />
+        </View>
+      </View>
+      <View style={styles.card}>
+        <AppText variant="caption" color="textOnLightMuted" align="center">
+          Your invite code
+        </AppText>
+        <AppText
+          variant="figure"
+          color="primary"
+          align="center"
+          selectable
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          aria-label={[...inviteCode].join(' ')}
+          style={styles.code}
+        >
+          {formatInviteCode(inviteCode)}
+        </AppText>
+        <View style={styles.buttons}>
+          <Button
+            title="Copy"
+            label="Copy code"
+            icon="content-copy"
+            size="small"
+            variant="secondary"
+            onPress={copying.run}
+            style={styles.button}
+          />
+          <Button
+            title="Share"
+            label="Share code"
+            icon="share-variant"
+            size="small"
+            onPress={sharing.run}
+            style={styles.button}
+          />
+        </View>
+        <TextButton
+          title={`Friends see you as ${displayName}`}
+          label={`Change your name, ${displayName}`}
+          icon="pencil"
+          color="primary"
+          onPress={() => setIsRenaming(true)}
+        />
+      </View>
+      <FieldError message={copying.error ?? sharing.error} />
+      {isRenaming && (
+        <NameDialog
+          displayName={displayName}
+          onClose={() => setIsRenaming(false)}
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  // The card covers the companions' feet, so that they look over its edge.
+  companions: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    marginTop: -spacing.md,
+    marginBottom: -COMPANION_SIZE * 0.2,
+  },
+  guest: { marginLeft: -spacing.xl, transform: [{ scaleX: -1 }] },
+  card: {
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.xs,
+    paddingHorizontal: spacing.screen,
+    borderRadius: radii.scene,
+    backgroundColor: colors.lightSurfaceRaised,
+  },
+  code: { fontSize: 32, lineHeight: 42, letterSpacing: 2 },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    marginTop: spacing.sm,
+    marginBottom: spacing.xs,
+  },
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,59 @@
+import {
+  deleteRollHold,
+  findRollTransaction,
+  insertRollHold,
+  insertRollTransactions,
+  listRollHolds,
+  readBalance,
+} from '../../repositories/rollRepository';
+import { createRollTransaction, requireSpendableRolls } from '../walletService';
+
+/** Reserves a gift's rolls, so that they cannot be spent while it is pending. */
+export const holdGiftRolls = ({ database }, gift) =>
+  database.runTransaction(async transaction => {
+    await requireSpendableRolls(transaction, gift.amount);
+    await insertRollHold(transaction, gift);
+  });
+
+/** Releases every hold whose id is not in `pendingIds`. */
+export const releaseOrphanedHolds = async ({ database }, pendingIds) => {
+  for (const { id } of await listRollHolds(database)) {
+    if (!pendingIds.includes(id)) {
+      await deleteRollHold(database, id);
+    }
+  }
+};
+
+/** Replaces a confirmed gift's hold with its debit. A repeat changes nothing. */
+export const debitGift = ({ database, locale }, { id, amount }) =>
+  database.runTransaction(async transaction => {
+    const createEntry = (reason, entryAmount) =>
+      createRollTransaction(locale, { reason, refId: id, amount: entryAmount });
+
+    await insertRollTransactions(transaction, [
+      createEntry('gift_out', -amount),
+    ]);
+    await deleteRollHold(transaction, id);
+    // A sync or a restore can spend rolls that were held on this phone.
+    const balance = await readBalance(transaction);
+    if (balance < 0) {
+      await insertRollTransactions(transaction, [
+        createEntry('adjustment', -balance),
+      ]);
+    }
+  });
+
+/** Credits a received gift. Returns false when it was already credited. */
+export const creditGift = ({ database, locale }, { id, amount }) =>
+  database.runTransaction(async transaction => {
+    const credit = createRollTransaction(locale, {
+      reason: 'gift_in',
+      refId: id,
+      amount,
+    });
+    if (await findRollTransaction(transaction, credit.id)) {
+      return false;
+    }
+    await insertRollTransactions(transaction, [credit]);
+    return true;
+  });

@@ -1,0 +1,67 @@
+import {
+  describeNewGifts,
+  describeNewNotes,
+  describeOutboxItem,
+} from '../../services/social/socialText';
+import { getUserMessage } from '../../utils/errors';
+import { refreshRecords } from '../refreshRecords';
+import { screenRequested } from '../screenRequestSlice';
+import { selectToast, toastShown } from '../toastSlice';
+import { selectSyncErrorMessage } from './socialSelectors';
+import { noteDelivered, presenceSent, socialStateChanged } from './socialSlice';
+
+const SYNC_FAILURE_MESSAGE = 'Friends couldn’t be updated. Try again.';
+
+/** Returns the callbacks through which a connection updates the store. */
+export const createConnectionHandlers = (dispatch, getState) => {
+  // News must not replace a toast that offers an action of its own, such as Undo.
+  const showNews = toast => {
+    const currentToast = selectToast(getState());
+    if (!currentToast?.button || currentToast.isSocialNews) {
+      dispatch(toastShown({ ...toast, isSocialNews: true }));
+    }
+  };
+
+  return {
+    cache: {
+      onChange: cache => dispatch(socialStateChanged({ cache })),
+      onNotesReceived: notes =>
+        showNews({
+          message: describeNewNotes(notes),
+          button: {
+            title: 'View',
+            action: screenRequested({ name: 'Wall', params: {} }),
+          },
+        }),
+    },
+    outbox: {
+      onChange: outbox => dispatch(socialStateChanged({ outbox })),
+      onDelivered: async item => {
+        if (item.type === 'note') {
+          dispatch(noteDelivered(item));
+          return;
+        }
+        showNews({ message: `Sent ${describeOutboxItem(item)}` });
+        await dispatch(refreshRecords());
+      },
+      onRefused: (item, reason) =>
+        showNews({
+          tone: 'error',
+          message: `${describeOutboxItem(item)} not sent. ${reason}`,
+        }),
+    },
+    onGiftsCredited: async newGifts => {
+      await dispatch(refreshRecords());
+      if (newGifts.length > 0) {
+        showNews({ message: describeNewGifts(newGifts) });
+      }
+    },
+    onSyncFinished: error => {
+      const message = error && getUserMessage(error, SYNC_FAILURE_MESSAGE);
+      if (message !== selectSyncErrorMessage(getState())) {
+        dispatch(socialStateChanged({ syncErrorMessage: message }));
+      }
+    },
+    onPresenceSent: () => dispatch(presenceSent()),
+  };
+};
