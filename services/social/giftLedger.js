@@ -4,8 +4,8 @@ import {
   insertRollHold,
   insertRollTransactions,
   listRollHolds,
-  readBalance,
 } from '../../repositories/rollRepository';
+import { getDebitTime, reconcileOverdraft } from '../merge/overdraft';
 import { createRollTransaction, requireSpendableRolls } from '../walletService';
 
 /** Reserves a gift's rolls, so that they cannot be spent while it is pending. */
@@ -27,20 +27,16 @@ export const releaseOrphanedHolds = async ({ database }, pendingIds) => {
 /** Replaces a confirmed gift's hold with its debit. A repeat changes nothing. */
 export const debitGift = ({ database, locale }, { id, amount }) =>
   database.runTransaction(async transaction => {
-    const createEntry = (reason, entryAmount) =>
-      createRollTransaction(locale, { reason, refId: id, amount: entryAmount });
-
-    await insertRollTransactions(transaction, [
-      createEntry('gift_out', -amount),
-    ]);
+    const debit = createRollTransaction(locale, {
+      reason: 'gift_out',
+      refId: id,
+      amount: -amount,
+      at: await getDebitTime(transaction),
+    });
+    await insertRollTransactions(transaction, [debit]);
     await deleteRollHold(transaction, id);
     // A sync or a restore can spend rolls that were held on this phone.
-    const balance = await readBalance(transaction);
-    if (balance < 0) {
-      await insertRollTransactions(transaction, [
-        createEntry('adjustment', -balance),
-      ]);
-    }
+    await reconcileOverdraft(transaction);
   });
 
 /** Credits a received gift. Returns false when it was already credited. */
