@@ -1,20 +1,22 @@
 import { useEffect, useState } from 'react';
 
-/** Returns whether `timestamp` has passed, and re-renders when it does. */
+/**
+ * Returns whether `timestamp` has passed, and re-renders when it does. The
+ * result stays true if the clock is then set back.
+ */
 export const useHasPassed = timestamp => {
   const [passedTimestamp, setPassedTimestamp] = useState(null);
-  const hasPassed = passedTimestamp === timestamp || Date.now() >= timestamp;
 
   useEffect(() => {
-    if (hasPassed || timestamp === Infinity) {
+    if (timestamp === Infinity) {
       return;
     }
     const timerId = setTimeout(
       () => setPassedTimestamp(timestamp),
-      timestamp - Date.now(),
+      Math.max(0, timestamp - Date.now()),
     );
     return () => clearTimeout(timerId);
-  }, [hasPassed, timestamp]);
+  }, [timestamp]);
 
-  return hasPassed;
+  return passedTimestamp === timestamp || Date.now() >= timestamp;
 };

@@ -4,7 +4,7 @@ const TAP_LINES = [
   'That tickles!',
   'I’m on a roll today.',
   'Soft, strong and on your side.',
-  'Your visits stay on this phone.',
+  'Your secrets are safe with me.',
 ];
 
 const getSaveState = ({ visit, awardedRolls }, settings) => {

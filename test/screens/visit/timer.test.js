@@ -115,6 +115,17 @@ test('the timer shows 00:00 when the clock is set back', async () => {
   expect(screen.getByText('00:00')).toBeOnTheScreen();
 });
 
+test('Finish works after the clock is set back', async () => {
+  const platform = await startAt('2026-06-17T08:00:00Z');
+  setTime('2026-06-17T07:00:00Z');
+
+  await press('Finish');
+
+  expect(await loadSessions(platform)).toMatchObject([
+    { state: 'finished', durationSec: 0 },
+  ]);
+});
+
 test('a confirmed Cancel discards the session', async () => {
   const platform = await startAt('2026-06-17T08:00:00Z');
 
