@@ -1,19 +1,12 @@
-import {
-  KeyboardAvoidingView,
-  Modal,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
-import { colors, radii, spacing } from '../../theme';
-import { AppText } from './AppText';
+import { Modal } from 'react-native';
+import { DialogPanel } from './DialogPanel';
 import { ModalRoot } from './ModalRoot';
 
 /**
  * A centred modal card, visible while mounted. To show one over a sheet, render
  * it inside that sheet: iOS cannot present two sibling modals.
  */
-export const Dialog = ({ art, title, message, onClose, children }) => (
+export const Dialog = ({ title, onClose, ...panelProps }) => (
   <Modal
     transparent
     statusBarTranslucent
@@ -22,48 +15,7 @@ export const Dialog = ({ art, title, message, onClose, children }) => (
     onRequestClose={onClose}
   >
     <ModalRoot>
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.scrollContent}
-        >
-          <View style={styles.card}>
-            {art && <View style={styles.art}>{art}</View>}
-            <AppText variant="heading" align="center" role="heading">
-              {title}
-            </AppText>
-            {message && (
-              <AppText color="textSecondary" align="center">
-                {message}
-              </AppText>
-            )}
-            <View style={styles.content}>{children}</View>
-          </View>
-        </ScrollView>
-      </KeyboardAvoidingView>
+      <DialogPanel title={title} {...panelProps} />
     </ModalRoot>
   </Modal>
 );
-
-const styles = StyleSheet.create({
-  scrim: { flex: 1, backgroundColor: colors.scrim },
-  scrollContent: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: spacing.screen,
-    paddingVertical: 60,
-  },
-  card: {
-    width: '100%',
-    maxWidth: 360,
-    gap: spacing.sm,
-    padding: spacing.screen,
-    borderRadius: radii.scene,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  art: { alignItems: 'center' },
-  content: { gap: spacing.sm, marginTop: spacing.sm },
-});

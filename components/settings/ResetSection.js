@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
+import { usePlatform } from '../../context/PlatformContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { deleteAllData } from '../../store/resetThunks';
 import { ConfirmDialog } from '../common/ConfirmDialog';
@@ -7,7 +8,13 @@ import { LinkRow } from '../common/LinkRow';
 import { Notice } from '../common/Notice';
 import { SettingsSection } from './SettingsSection';
 
+const RESET_MESSAGE =
+  'Your visits, rolls, collection, friends and settings will be deleted for good. This can’t be undone.';
+const APPLE_DATA_MESSAGE =
+  'The iCloud copy that this phone syncs with, and the symptoms that Twoply added to Health, are deleted too.';
+
 export const ResetSection = () => {
+  const { cloudKit } = usePlatform();
   const dispatch = useDispatch();
   const [isConfirming, setIsConfirming] = useState(false);
   const { run, isBusy, error, clearError } = useAsyncAction(
@@ -34,7 +41,9 @@ export const ResetSection = () => {
         <ConfirmDialog
           isDestructive
           title="Delete all data?"
-          message="Your visits, rolls, collection, friends and settings will be deleted for good. This can’t be undone."
+          message={
+            cloudKit ? `${RESET_MESSAGE} ${APPLE_DATA_MESSAGE}` : RESET_MESSAGE
+          }
           confirmTitle="Delete everything"
           isBusy={isBusy}
           error={error}

@@ -8,6 +8,7 @@ import {
   insertRollTransactions,
 } from '../../repositories/rollRepository';
 import { UserError } from '../../utils/errors';
+import { getDebitTime } from '../merge/overdraft';
 import { getNextUpdatedAt } from '../visit/visitService';
 import { createRollTransaction, requireSpendableRolls } from '../walletService';
 import { isItemLocked, isItemOwned } from './equippedItems';
@@ -64,6 +65,7 @@ export const purchaseItem = ({ database, locale }, { itemId, isMember }) =>
       reason: 'purchase',
       refId: itemId,
       amount: -item.priceRolls,
+      at: await getDebitTime(transaction),
     });
     // A sync can deliver the payment before the owned item.
     if (!(await findRollTransaction(transaction, payment.id))) {

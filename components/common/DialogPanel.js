@@ -1,0 +1,54 @@
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { colors, radii, spacing } from '../../theme';
+import { AppText } from './AppText';
+
+/** A dialog's scrim and card, filling its parent. `Dialog` adds the modal. */
+export const DialogPanel = ({ art, title, message, children }) => (
+  <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.scrollContent}
+    >
+      <View style={styles.card}>
+        {art && <View style={styles.art}>{art}</View>}
+        <AppText variant="heading" align="center" role="heading">
+          {title}
+        </AppText>
+        {message && (
+          <AppText color="textSecondary" align="center">
+            {message}
+          </AppText>
+        )}
+        <View style={styles.content}>{children}</View>
+      </View>
+    </ScrollView>
+  </KeyboardAvoidingView>
+);
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  scrollContent: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.screen,
+    paddingVertical: 60,
+  },
+  card: {
+    width: '100%',
+    maxWidth: 360,
+    gap: spacing.sm,
+    padding: spacing.screen,
+    borderRadius: radii.scene,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  art: { alignItems: 'center' },
+  content: { gap: spacing.sm, marginTop: spacing.sm },
+});
