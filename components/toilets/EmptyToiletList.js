@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import { useDistanceFormatter } from '../../hooks/toilets/useDistanceFormatter';
 import { getWiderArea } from '../../services/toilets/searchAreas';
 import { SpotIllustration } from '../art/SpotIllustration';
@@ -5,13 +6,18 @@ import { Button } from '../common/Button';
 import { LoadingState } from '../common/LoadingState';
 import { StateMessage } from '../common/StateMessage';
 
-const ILLUSTRATION_SIZE = 112;
+const MIN_ILLUSTRATED_WINDOW_HEIGHT = 760;
+
+/** Omitted on short screens, where it would push the action out of view. */
+const Illustration = ({ name }) =>
+  useWindowDimensions().height >= MIN_ILLUSTRATED_WINDOW_HEIGHT && (
+    <SpotIllustration name={name} size={112} />
+  );
 
 const FAILURE_WORDING = {
   offline: {
     title: 'Offline — no toilets cached',
-    message:
-      'Connect to the internet to search. Your last results are then kept for next time.',
+    message: 'Connect to the internet to search.',
   },
   failed: {
     title: 'Toilets could not be loaded',
@@ -38,12 +44,17 @@ export const EmptyToiletList = ({ toiletSearch, onClearFilters }) => {
     return <LoadingState label="Looking for toilets" />;
   }
   if (search.status === 'idle') {
-    return null;
+    return (
+      <StateMessage
+        art={<Illustration name="map" />}
+        title="No area searched yet"
+      />
+    );
   }
   if (FAILURE_WORDING[search.status]) {
     return (
       <StateMessage
-        art={<SpotIllustration name="offline" size={ILLUSTRATION_SIZE} />}
+        art={<Illustration name="offline" />}
         {...FAILURE_WORDING[search.status]}
       >
         <Button title="Try again" onPress={() => searchArea(search.area)} />
@@ -54,9 +65,9 @@ export const EmptyToiletList = ({ toiletSearch, onClearFilters }) => {
   const widerArea = getWiderArea(search.area);
   return (
     <StateMessage
-      art={<SpotIllustration name="map" size={ILLUSTRATION_SIZE} />}
-      title={`No toilets found within ${formatDistance(search.area.radius)}`}
-      message="Stations, libraries and shopping centres often have one that is not on our map."
+      art={<Illustration name="map" />}
+      title={`None found within ${formatDistance(search.area.radius)}`}
+      message="Stations and libraries often have one that is not on our map."
     >
       {widerArea && (
         <Button

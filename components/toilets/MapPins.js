@@ -44,8 +44,9 @@ export const ClusterPin = ({ toiletCount }) => (
   </View>
 );
 
+/** The halo stays visible around a toilet pin at the same position. */
 export const UserPin = () => (
-  <View style={styles.userRing}>
+  <View style={styles.userHalo}>
     <View style={styles.userDot} />
   </View>
 );
@@ -91,15 +92,17 @@ const styles = StyleSheet.create({
     borderColor: colors.link,
     backgroundColor: colors.primary,
   },
-  userRing: {
-    padding: 3,
-    borderRadius: 10,
-    backgroundColor: colors.textPrimary,
+  userHalo: {
+    padding: 18,
+    borderRadius: 28,
+    backgroundColor: `${USER_DOT_COLOR}55`,
   },
   userDot: {
-    width: 14,
-    height: 14,
-    borderRadius: 7,
+    width: 20,
+    height: 20,
+    borderRadius: 10,
+    borderWidth: 3,
+    borderColor: colors.textPrimary,
     backgroundColor: USER_DOT_COLOR,
   },
 });

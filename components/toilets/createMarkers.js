@@ -10,7 +10,7 @@ export const createToiletMarker = (toilet, isSelected, onPress) => ({
   label: `${getToiletName(toilet)} pin${
     toilet.approximate ? ', approximate' : ''
   }. Opens directions`,
-  zIndex: isSelected ? 3 : 1,
+  zIndex: isSelected ? 2 : 1,
   view: (
     <ToiletPin isApproximate={toilet.approximate} isSelected={isSelected} />
   ),
@@ -30,6 +30,6 @@ export const createUserMarker = position => ({
   id: 'user',
   position,
   label: 'Your location',
-  zIndex: 2,
+  zIndex: 0,
   view: <UserPin />,
 });

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { toArea } from '../../services/toilets/geometry';
+import { DEFAULT_SEARCH_RADIUS } from '../../constants/toilets';
+import { toArea, toRegion } from '../../services/toilets/geometry';
 import {
   getResultRegion,
   getTimeZoneRegion,
@@ -12,7 +13,7 @@ import { selectTimeZone, selectUtcOffsetMinutes } from '../../store/clockSlice';
  * `targetRegion` is where the app last sent the map, and `region` is where the
  * map is now. A new `result` is framed, unless the user's own region shows it.
  */
-export const useMapRegion = ({ result, searchArea }) => {
+export const useMapRegion = ({ location, result, searchArea }) => {
   const timeZone = useSelector(selectTimeZone);
   const utcOffsetMinutes = useSelector(selectUtcOffsetMinutes);
   const [targetRegion, setTargetRegion] = useState(() =>
@@ -31,6 +32,15 @@ export const useMapRegion = ({ result, searchArea }) => {
       setTargetRegion(getResultRegion(result));
     }
   }, [result]);
+
+  useEffect(() => {
+    searchedRegionRef.current = null;
+    if (location.position && !result) {
+      setTargetRegion(
+        toRegion({ ...location.position, radius: DEFAULT_SEARCH_RADIUS }),
+      );
+    }
+  }, [location.position, result]);
 
   const searchRegion = () => {
     searchedRegionRef.current = region;

@@ -1,11 +1,9 @@
 import Supercluster from 'supercluster';
 
 const TILE_SIZE = 256;
-const CLUSTER_RADIUS = 48;
+const CLUSTER_RADIUS = 42;
 const MAX_CLUSTER_ZOOM = 17;
 const WORLD_BOUNDS = [-180, -90, 180, 90];
-/** Keeps an expanded cluster clear of the zoom level at which it merges again. */
-const EXPANSION_ZOOM_MARGIN = 0.3;
 
 const getZoom = (region, mapWidth) =>
   Math.log2((360 * mapWidth) / (TILE_SIZE * region.lonSpan));
@@ -30,15 +28,14 @@ export const createClusterIndex = toilets =>
 export const getPins = (clusterIndex, region, mapWidth) => {
   const zoom = getZoom(region, mapWidth);
   return clusterIndex
-    .getClusters(WORLD_BOUNDS, Math.floor(zoom))
+    .getClusters(WORLD_BOUNDS, Math.round(zoom))
     .map(({ properties, geometry }) => {
       if (!properties.cluster) {
         return { toilet: properties.toilet };
       }
       const { cluster_id: id, point_count: toiletCount } = properties;
       const [lon, lat] = geometry.coordinates;
-      const expansionZoom =
-        clusterIndex.getClusterExpansionZoom(id) + EXPANSION_ZOOM_MARGIN;
+      const expansionZoom = clusterIndex.getClusterExpansionZoom(id);
       const scale = 2 ** (zoom - expansionZoom);
       const expandedRegion = {
         lat,

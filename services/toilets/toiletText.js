@@ -88,7 +88,10 @@ export const getSearchSummary = (
   if (location.status === 'locating') {
     return 'Finding your location…';
   }
-  return (
-    ageText && `${formatCount(toiletCount, 'toilet')} · updated ${ageText}`
-  );
+  if (!ageText) {
+    return null;
+  }
+  return toiletCount > 0
+    ? `${formatCount(toiletCount, 'toilet')} · updated ${ageText}`
+    : `Updated ${ageText}`;
 };

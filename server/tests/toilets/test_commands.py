@@ -131,8 +131,18 @@ def test_replace_removes_absent_toilets(run_import, engine):
         (b"[1, 2]", 'no "features" array'),
         (encode_overpass(), "no amenity=toilets record"),
         (encode_overpass(None, 7, {"tags": []}), "no amenity=toilets record"),
+        (encode_overpass(build_node(3, lat="10"), build_node(4, access="no")), "numeric"),
     ],
-    ids=["empty", "xml", "truncated", "truncated gzip", "array", "no elements", "invalid elements"],
+    ids=[
+        "empty",
+        "xml",
+        "truncated",
+        "truncated gzip",
+        "array",
+        "no elements",
+        "invalid elements",
+        "quoted coordinates",
+    ],
 )
 def test_a_bad_file_leaves_the_data_unchanged(run_import, engine, content, expected_message):
     run_import(encode_overpass(build_node(1)))

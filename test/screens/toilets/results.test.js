@@ -126,7 +126,7 @@ test('a filter with no match can be cleared', async () => {
 
 test('offers a wider search when none is nearby', async () => {
   await openWithToilets([createToilet('Harbour', 8000)]);
-  expect(screen.getByText('No toilets found within 2 km')).toBeOnTheScreen();
+  expect(screen.getByText('None found within 2 km')).toBeOnTheScreen();
 
   await press('Search within 10 km');
 

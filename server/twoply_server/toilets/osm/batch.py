@@ -6,7 +6,7 @@ from twoply_server.toilets.osm.extract import Extract, ExtractError, read_extrac
 from twoply_server.toilets.osm.tags import SkipReason, parse_place
 from twoply_server.toilets.place import Place
 
-CLOSURE_REASONS = (SkipReason.DISUSED, SkipReason.NOT_PUBLIC)
+CLOSURE_REASONS = {SkipReason.DISUSED, SkipReason.NOT_PUBLIC}
 
 
 @dataclass
@@ -23,23 +23,26 @@ class ImportBatch:
     def add_extract(self, path: Path) -> Extract:
         """Merge the extract at `path`. Raise `ExtractError` if it has no usable record."""
         extract = read_extract(path)
-        has_usable_record = False
+        has_place = False
+        skip_counts: Counter[SkipReason] = Counter()
         for element in extract.elements:
             result = parse_place(element)
             if isinstance(result, Place):
                 self._discard_record(result.id)
                 self.places[result.id] = result
-                has_usable_record = True
+                has_place = True
                 continue
-            self.skip_counts[result] += 1
+            skip_counts[result] += 1
             if result in CLOSURE_REASONS and element.id is not None:
                 self._discard_record(element.id)
                 self.closed_ids.add(element.id)
-                has_usable_record = True
-        if not has_usable_record:
+        has_only_closures = skip_counts and skip_counts.keys() <= CLOSURE_REASONS
+        if not (has_place or has_only_closures):
             raise ExtractError(
-                path, "has no amenity=toilets record with an OpenStreetMap id and a position"
+                path,
+                "has no amenity=toilets record with an OpenStreetMap id and numeric coordinates",
             )
+        self.skip_counts += skip_counts
         self.record_count += len(extract.elements)
         return extract
 
