@@ -1,14 +1,13 @@
-import asyncio
 import logging
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager, suppress
+from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from twoply_server.auth.router import router as auth_router
 from twoply_server.body_limit import BodyLimitMiddleware
-from twoply_server.cleanup import run_cleanup_loop
+from twoply_server.cleanup import schedule_cleanup
 from twoply_server.database import Database, create_database_engine
 from twoply_server.error_handlers import register_error_handlers
 from twoply_server.errors import ErrorCode, describe_errors
@@ -43,11 +42,8 @@ async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     load_starter_list(engine)
     app.state.database = database = Database(engine)
     app.state.presence_count_cache = PresenceCountCache(database, settings.presence_cache_seconds)
-    cleanup_task = asyncio.create_task(run_cleanup_loop(database))
-    yield
-    cleanup_task.cancel()
-    with suppress(asyncio.CancelledError):
-        await cleanup_task
+    async with schedule_cleanup(database):
+        yield
     engine.dispose()
 
 

@@ -2,6 +2,8 @@
 
 import asyncio
 import logging
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager, suppress
 
 from fastapi.concurrency import run_in_threadpool
 from sqlalchemy.exc import SQLAlchemyError
@@ -22,10 +24,25 @@ async def delete_expired_rows(database: Database) -> None:
             await run_in_threadpool(delete_rows, session)
 
 
-async def run_cleanup_loop(database: Database) -> None:
+async def run_cleanup_loop(database: Database, stop_event: asyncio.Event) -> None:
     while True:
-        await asyncio.sleep(CLEANUP_INTERVAL_SECONDS)
+        with suppress(TimeoutError):
+            await asyncio.wait_for(stop_event.wait(), CLEANUP_INTERVAL_SECONDS)
+        if stop_event.is_set():
+            return
         try:
             await delete_expired_rows(database)
         except SQLAlchemyError:
             logger.exception("Cleanup failed. The next run is in %d s.", CLEANUP_INTERVAL_SECONDS)
+
+
+@asynccontextmanager
+async def schedule_cleanup(database: Database) -> AsyncIterator[None]:
+    # Cancelling the task instead would close a session that a pool thread is still using.
+    stop_event = asyncio.Event()
+    task = asyncio.create_task(run_cleanup_loop(database, stop_event))
+    try:
+        yield
+    finally:
+        stop_event.set()
+        await task
