@@ -1,6 +1,7 @@
 import { memo, useId } from 'react';
 import { Platform } from 'react-native';
 import Svg, { Defs, FeGaussianBlur, Filter, G, Rect } from 'react-native-svg';
+import { colors } from '../../theme';
 
 export const BLURRED_CHART_HEIGHT = 132;
 
@@ -34,7 +35,7 @@ const getBarFrame = ({ values, isHorizontal }, index) => {
  * repeats. It uses an SVG filter, because iOS ignores the `filter: blur` style.
  */
 export const BlurredChart = memo(({ sample }) => {
-  const filterId = `blur${useId().replace(/\W/g, '')}`;
+  const filterId = useId();
   return (
     <Svg
       width="100%"
@@ -43,18 +44,17 @@ export const BlurredChart = memo(({ sample }) => {
       preserveAspectRatio="none"
     >
       <Defs>
-        <Filter
-          id={filterId}
-          filterUnits="userSpaceOnUse"
-          x={0}
-          y={0}
-          width={WIDTH}
-          height={BLURRED_CHART_HEIGHT}
-        >
+        <Filter id={filterId}>
           <FeGaussianBlur stdDeviation={BLUR_DEVIATION} />
         </Filter>
       </Defs>
       <G filter={`url(#${filterId})`}>
+        {/* The filter covers the group's bounds, which this extends to the whole chart. */}
+        <Rect
+          width={WIDTH}
+          height={BLURRED_CHART_HEIGHT}
+          fill={colors.surface}
+        />
         {sample.values.map((_, index) => (
           <Rect
             key={index}
