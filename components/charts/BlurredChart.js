@@ -1,7 +1,6 @@
 import { memo, useId } from 'react';
 import { Platform } from 'react-native';
 import Svg, { Defs, FeGaussianBlur, Filter, G, Rect } from 'react-native-svg';
-import { colors } from '../../theme';
 
 export const BLURRED_CHART_HEIGHT = 132;
 
@@ -50,11 +49,7 @@ export const BlurredChart = memo(({ sample }) => {
       </Defs>
       <G filter={`url(#${filterId})`}>
         {/* The filter covers the group's bounds, which this extends to the whole chart. */}
-        <Rect
-          width={WIDTH}
-          height={BLURRED_CHART_HEIGHT}
-          fill={colors.surface}
-        />
+        <Rect width={WIDTH} height={BLURRED_CHART_HEIGHT} fill="transparent" />
         {sample.values.map((_, index) => (
           <Rect
             key={index}
