@@ -11,10 +11,12 @@ export const PresenceCount = () => {
   }
   return (
     <Text>
-      <Text style={styles.liveDot}>• </Text>
+      <Text style={styles.liveDot}>● </Text>
       <Text>{`${formatCount(count, 'person', 'people')} sitting now`}</Text>
     </Text>
   );
 };
 
-const styles = StyleSheet.create({ liveDot: { color: colors.link } });
+const styles = StyleSheet.create({
+  liveDot: { color: colors.link, fontSize: 10 },
+});

@@ -32,7 +32,7 @@ export const useFriendWall = ownerId => {
 
   const pendingNotes = outboxItems
     .filter(item => item.type === 'note' && item.toId === ownerId)
-    .filter(item => isPending(item))
+    .filter(isPending)
     .filter(item => !postedNotes?.some(({ id }) => id === item.id))
     .map(({ id, text }) => ({ id, text, authorName: 'You', isPending: true }))
     .reverse();

@@ -5,7 +5,6 @@ import {
 } from '../../services/social/socialText';
 import { getUserMessage } from '../../utils/errors';
 import { refreshRecords } from '../refreshRecords';
-import { screenRequested } from '../screenRequestSlice';
 import { selectToast, toastShown } from '../toastSlice';
 import { selectSyncErrorMessage } from './socialSelectors';
 import { noteDelivered, presenceSent, socialStateChanged } from './socialSlice';
@@ -16,23 +15,15 @@ const SYNC_FAILURE_MESSAGE = 'Friends couldn’t be updated. Try again.';
 export const createConnectionHandlers = (dispatch, getState) => {
   // News must not replace a toast that offers an action of its own, such as Undo.
   const showNews = toast => {
-    const currentToast = selectToast(getState());
-    if (!currentToast?.button || currentToast.isSocialNews) {
-      dispatch(toastShown({ ...toast, isSocialNews: true }));
+    if (!selectToast(getState())?.button) {
+      dispatch(toastShown(toast));
     }
   };
 
   return {
     cache: {
       onChange: cache => dispatch(socialStateChanged({ cache })),
-      onNotesReceived: notes =>
-        showNews({
-          message: describeNewNotes(notes),
-          button: {
-            title: 'View',
-            action: screenRequested({ name: 'Wall', params: {} }),
-          },
-        }),
+      onNotesReceived: notes => showNews({ message: describeNewNotes(notes) }),
     },
     outbox: {
       onChange: outbox => dispatch(socialStateChanged({ outbox })),

@@ -3,6 +3,7 @@ import { deleteRetiredProfiles } from '../../services/social/deleteRetiredProfil
 import { openConnection } from '../../services/social/openConnection';
 import { readSocialState } from '../../services/social/storedState';
 import { createRetryingTask } from '../../utils/createRetryingTask';
+import { logError } from '../../utils/errors';
 import { selectIsLaunched } from '../launchSlice';
 import { selectSettings } from '../settingsSlice';
 import { selectRunningSession } from '../visit/sessionSlice';
@@ -63,8 +64,14 @@ export const prepareSocialReset = () => async (dispatch, _, platform) => {
   try {
     await retireIdentity(platform.secureStore);
   } catch (error) {
-    dispatch(connect());
-    throw error;
+    // An identity that stays unreadable must not block the wipe for ever.
+    if (!runtime.hasResetFailed) {
+      runtime.hasResetFailed = true;
+      dispatch(connect());
+      throw error;
+    }
+    logError('Retiring the identity', error);
   }
+  runtime.hasResetFailed = false;
   runtime.deletionTask?.trigger();
 };

@@ -8,7 +8,11 @@ export const runtimeRequested = createAction('social/runtimeRequested');
  * which do not belong in the state.
  */
 export const runtimeMiddleware = () => {
-  const runtime = { connection: null, deletionTask: null };
+  const runtime = {
+    connection: null,
+    deletionTask: null,
+    hasResetFailed: false,
+  };
   return next => action =>
     runtimeRequested.match(action) ? runtime : next(action);
 };

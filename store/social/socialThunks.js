@@ -1,16 +1,17 @@
-import { UserError } from '../../utils/errors';
 import { selectIsMember } from '../membership/membershipSlice';
+import { connect } from './lifecycleThunks';
 import { runtimeRequested } from './runtimeMiddleware';
 import { friendWallLoaded } from './socialSlice';
 
-/** Returns a thunk creator that calls the open connection's command `name`. */
-const defineCommandThunk = name => argument => async dispatch => {
-  const { connection } = dispatch(runtimeRequested());
-  if (!connection) {
-    throw new UserError('not_connected', 'Restart Twoply to use Friends.');
-  }
-  return connection.commands[name](argument);
+// A "Delete all data" that failed leaves the connection closed, so this reopens it.
+const getCommands = dispatch => {
+  dispatch(connect());
+  return dispatch(runtimeRequested()).connection?.commands;
 };
+
+/** Returns a thunk creator that calls the connection's command `name`. */
+const defineCommandThunk = name => argument => async dispatch =>
+  getCommands(dispatch)[name](argument);
 
 export const renameProfile = defineCommandThunk('renameProfile');
 export const addFriend = defineCommandThunk('addFriend');
@@ -39,4 +40,4 @@ export const loadFriendWall = ownerId => async dispatch => {
 
 /** Updates the profile, friends, wall and gifts. Never rejects. */
 export const refreshSocial = () => async dispatch =>
-  dispatch(runtimeRequested()).connection?.commands.refresh();
+  getCommands(dispatch)?.refresh();

@@ -33,6 +33,8 @@ export const FriendList = ({ children }) => {
         data={friends}
         keyExtractor={({ friendId }) => friendId}
         keyboardShouldPersistTaps="handled"
+        // On Android, clipping would take the focus from the code field.
+        removeClippedSubviews={false}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <View style={styles.header}>

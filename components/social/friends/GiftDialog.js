@@ -41,7 +41,10 @@ export const GiftDialog = ({ friend, onClose }) => {
     <ConfirmDialog
       art={<SpotIllustration name="gift" size={120} />}
       title={`Send rolls to ${friend.displayName}`}
-      message={`You have ${spendableText} to spend. Today’s limit leaves ${remainingRolls} to give.`}
+      message={`You have ${spendableText} to spend, and can give up to ${Math.min(
+        spendableRolls,
+        remainingRolls,
+      )} today.`}
       confirmTitle={amount ? `Send ${formatCount(amount, 'roll')}` : 'Send'}
       isBusy={form.isBusy}
       onConfirm={form.submit}

@@ -52,15 +52,15 @@ export const CorkBoard = ({ children }) => (
 
 const styles = StyleSheet.create({
   frame: {
-    flexGrow: 1,
+    flex: 1,
+    margin: spacing.md,
     padding: spacing.sm,
     borderRadius: radii.scene,
     backgroundColor: cork.frame,
   },
   surface: {
-    flexGrow: 1,
+    flex: 1,
     overflow: 'hidden',
-    padding: spacing.md,
     borderRadius: radii.scene - spacing.sm,
     borderWidth: 2,
     borderColor: cork.frameShade,

@@ -9,7 +9,6 @@ import { spacing } from '../../../theme';
 import { Button } from '../../common/Button';
 import { LoadingState } from '../../common/LoadingState';
 import { Notice } from '../../common/Notice';
-import { ScrollContent } from '../../common/ScrollContent';
 import { TextButton } from '../../common/TextButton';
 import { StackScreen } from '../../layout/StackScreen';
 import { ConnectionNotice } from '../ConnectionNotice';
@@ -39,25 +38,24 @@ export const FriendWall = ({ friend }) => {
 
   return (
     <StackScreen title={friend.displayName} subtitle="Bathroom wall">
-      <ScrollContent contentStyle={styles.content}>
-        {!isOnline && <ConnectionNotice />}
-        {isOnline && wall.errorMessage && (
-          <Notice tone="warning" message={wall.errorMessage}>
-            <TextButton title="Try again" onPress={wall.reload} />
-          </Notice>
-        )}
-        <OutboxList
-          filter={item => item.toId === friend.friendId && !isPending(item)}
-        />
-        {isLoading ? (
-          <LoadingState label="Loading the wall" />
-        ) : (
-          <NoteBoard
-            notes={wall.notes}
-            emptyState={wall.isLoaded ? EMPTY_STATE : UNLOADED_STATE}
+      {isLoading ? (
+        <LoadingState label="Loading the wall" />
+      ) : (
+        <NoteBoard
+          notes={wall.notes}
+          emptyState={wall.isLoaded ? EMPTY_STATE : UNLOADED_STATE}
+        >
+          {!isOnline && <ConnectionNotice />}
+          {isOnline && wall.errorMessage && (
+            <Notice tone="warning" message={wall.errorMessage}>
+              <TextButton title="Try again" onPress={wall.reload} />
+            </Notice>
+          )}
+          <OutboxList
+            filter={item => item.toId === friend.friendId && !isPending(item)}
           />
-        )}
-      </ScrollContent>
+        </NoteBoard>
+      )}
       <View style={styles.footer}>
         <NoteAllowance style={styles.allowance} />
         <Button
@@ -75,11 +73,9 @@ export const FriendWall = ({ friend }) => {
 };
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: spacing.xs },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.screen,
-    paddingTop: spacing.sm,
     paddingBottom: spacing.md,
   },
   allowance: { alignSelf: 'center' },

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useMyWall } from '../../../hooks/social/useMyWall';
+import { spacing } from '../../../theme';
 import { formatCount } from '../../../utils/format';
 import { Button } from '../../common/Button';
-import { ScrollContent } from '../../common/ScrollContent';
 import { StackScreen } from '../../layout/StackScreen';
 import { ConnectionNotice } from '../ConnectionNotice';
 import { NoteBoard } from './NoteBoard';
@@ -24,23 +25,27 @@ export const MyWall = () => {
       title="Your wall"
       subtitle={notes.length > 0 ? formatCount(notes.length, 'note') : null}
     >
-      <ScrollContent>
+      <NoteBoard
+        notes={notes}
+        emptyState={EMPTY_STATE}
+        onNotePress={setOpenNote}
+      >
         <ConnectionNotice />
-        <NoteBoard
-          notes={notes}
-          emptyState={EMPTY_STATE}
-          onNotePress={setOpenNote}
+      </NoteBoard>
+      {notes.length === 0 && (
+        <Button
+          title="Go to Friends"
+          onPress={() => navigation.popTo('Tabs', { screen: 'Friends' })}
+          style={styles.button}
         />
-        {notes.length === 0 && (
-          <Button
-            title="Go to Friends"
-            onPress={() => navigation.popTo('Tabs', { screen: 'Friends' })}
-          />
-        )}
-      </ScrollContent>
+      )}
       {openNote && (
         <NoteOptions note={openNote} onClose={() => setOpenNote(null)} />
       )}
     </StackScreen>
   );
 };
+
+const styles = StyleSheet.create({
+  button: { marginHorizontal: spacing.screen, marginBottom: spacing.md },
+});

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { COMPACT_FONT_SCALE, spacing } from '../../../theme';
 import { Companion } from '../../art/companions/Companion';
 import { AppText } from '../../common/AppText';
@@ -21,38 +21,49 @@ const EmptyBoard = ({ title, message }) => (
   </View>
 );
 
-/** Pins `notes` to a cork board. `emptyState` is `{title, message}`. */
-export const NoteBoard = ({ notes, emptyState, onNotePress }) => {
-  const hasLargeText = useWindowDimensions().fontScale > COMPACT_FONT_SCALE;
+/**
+ * A cork board on which `notes` scroll, below `children`. `emptyState` is
+ * `{title, message}`.
+ */
+export const NoteBoard = ({ notes, emptyState, onNotePress, children }) => {
+  const { fontScale } = useWindowDimensions();
+  const columnCount = fontScale > COMPACT_FONT_SCALE ? 1 : 2;
+  const hasColumns = columnCount > 1;
+
   return (
     <CorkBoard>
-      {notes.length === 0 && <EmptyBoard {...emptyState} />}
-      <View style={styles.grid}>
-        {notes.map((note, index) => (
+      <FlatList
+        // A list cannot change its number of columns without remounting.
+        key={columnCount}
+        data={notes}
+        numColumns={columnCount}
+        focusable
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        columnWrapperStyle={hasColumns ? styles.row : undefined}
+        ListHeaderComponent={<View style={styles.header}>{children}</View>}
+        ListEmptyComponent={<EmptyBoard {...emptyState} />}
+        renderItem={({ item, index }) => (
           <StickyNote
-            key={note.id}
-            note={note}
-            onPress={onNotePress && (() => onNotePress(note))}
+            note={item}
+            onPress={onNotePress && (() => onNotePress(item))}
             style={[
               styles.note,
-              !hasLargeText && styles.halfWidthNote,
-              index % 2 === 1 && styles.loweredNote,
+              hasColumns && styles.halfWidthNote,
+              index % columnCount === 1 && styles.loweredNote,
             ]}
           />
-        ))}
-      </View>
+        )}
+      />
     </CorkBoard>
   );
 };
 
 const styles = StyleSheet.create({
-  grid: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-start',
-    justifyContent: 'space-between',
-  },
-  note: { width: '100%', marginVertical: spacing.sm },
+  content: { flexGrow: 1, padding: spacing.md },
+  header: { gap: spacing.sm, marginBottom: spacing.xs },
+  row: { alignItems: 'flex-start', justifyContent: 'space-between' },
+  note: { marginVertical: spacing.sm },
   halfWidthNote: { width: '47.5%' },
   loweredNote: { marginTop: spacing.screen },
   emptyBoard: {

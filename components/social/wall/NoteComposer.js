@@ -95,6 +95,7 @@ const styles = StyleSheet.create({
     padding: 0,
     color: colors.outline,
     textAlignVertical: 'top',
+    outlineStyle: 'solid',
     outlineWidth: 0,
   },
 });

@@ -1,0 +1,6 @@
+import { defineContractCases } from '../../contract/contractCases';
+import { createSocialFakes } from '../../fakes/social';
+
+const { http } = createSocialFakes();
+
+defineContractCases({ test, expect, getHttp: () => http });
