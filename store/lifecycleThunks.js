@@ -2,11 +2,19 @@ import { openStorage } from '../services/launchService';
 import { getUserMessage, logError } from '../utils/errors';
 import { selectToday, updateClock } from './clockSlice';
 import { appForegrounded, appLaunched } from './events';
+import { applyQueuedCommands } from './extensions/extensionThunks';
 import { FEATURES } from './features';
 import { launchFailed } from './launchSlice';
 import { settingsLoaded } from './settingsSlice';
 import { finishExpiredSession } from './visit/sessionThunks';
 import { refreshWallet, walletLoaded } from './walletSlice';
+
+/** A queued Finish has the true duration, so the 3-hour limit waits for it. */
+const reconcileSession = () => async dispatch => {
+  if (await dispatch(applyQueuedCommands())) {
+    await dispatch(finishExpiredSession());
+  }
+};
 
 export const launchApp = () => async (dispatch, _, platform) => {
   try {
@@ -19,7 +27,7 @@ export const launchApp = () => async (dispatch, _, platform) => {
         await dispatch(loadState());
       }
     }
-    await dispatch(finishExpiredSession());
+    await dispatch(reconcileSession());
     dispatch(appLaunched());
     await dispatch(refreshWallet());
   } catch (error) {
@@ -28,7 +36,7 @@ export const launchApp = () => async (dispatch, _, platform) => {
   }
 };
 
-/** Applies the passage of time: a new day, and the limit on a running session. */
+/** Applies the passage of time: a new day, queued commands and the 3-hour limit. */
 export const advanceClock = () => async (dispatch, getState) => {
   try {
     const previousDate = selectToday(getState());
@@ -36,7 +44,7 @@ export const advanceClock = () => async (dispatch, getState) => {
     if (selectToday(getState()) !== previousDate) {
       await dispatch(refreshWallet());
     }
-    await dispatch(finishExpiredSession());
+    await dispatch(reconcileSession());
   } catch (error) {
     logError('Advancing the clock', error);
   }

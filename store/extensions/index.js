@@ -1,1 +1,7 @@
-export const extensionsFeature = {};
+import { registerExtensionListeners } from './extensionListeners';
+import { clearExtensions } from './extensionThunks';
+
+export const extensionsFeature = {
+  registerListeners: registerExtensionListeners,
+  prepareReset: clearExtensions,
+};

@@ -25,12 +25,14 @@ export const finishSession = finishedAt => async (dispatch, _, platform) => {
   }
 };
 
-export const finishExpiredSession = () => async (dispatch, getState) => {
-  const session = selectRunningSession(getState());
-  if (session && sessionService.hasExpired(session, Date.now())) {
-    await dispatch(finishSession());
-  }
-};
+export const finishExpiredSession =
+  (timestamp = Date.now()) =>
+  async (dispatch, getState) => {
+    const session = selectRunningSession(getState());
+    if (session && sessionService.hasExpired(session, timestamp)) {
+      await dispatch(finishSession(timestamp));
+    }
+  };
 
 export const cancelSession = () => async (dispatch, getState, platform) => {
   const session = selectRunningSession(getState());

@@ -1,0 +1,77 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+import { getLinkRoute } from '../../services/extensions/linkRoutes';
+import { selectToday } from '../clockSlice';
+import {
+  appForegrounded,
+  appLaunched,
+  appReset,
+  recordsChanged,
+} from '../events';
+import { selectIsLaunched } from '../launchSlice';
+import {
+  selectEntitlement,
+  selectIsMember,
+} from '../membership/membershipSlice';
+import { screenRequested } from '../screenRequestSlice';
+import { selectSettings } from '../settingsSlice';
+import { selectOwnedItems } from '../shop/ownedItemsSlice';
+import { selectRunningSession } from '../visit/sessionSlice';
+import { snapshotInvalidated } from './extensionEvents';
+import {
+  applyQueuedCommands,
+  clearExtensions,
+  publishSnapshot,
+} from './extensionThunks';
+
+const isPublishEvent = isAnyOf(
+  appLaunched,
+  appForegrounded,
+  recordsChanged,
+  snapshotInvalidated,
+);
+
+const SNAPSHOT_SELECTORS = [
+  selectSettings,
+  selectRunningSession,
+  selectOwnedItems,
+  selectEntitlement,
+  selectIsMember,
+  selectToday,
+];
+
+const shouldPublish = (action, state, previousState) =>
+  selectIsLaunched(state) &&
+  (isPublishEvent(action) ||
+    SNAPSHOT_SELECTORS.some(select => select(state) !== select(previousState)));
+
+const observeNativeEvents = async (_, listenerApi) => {
+  const { dispatch, getState, take, extra: platform } = listenerApi;
+  const isOnboarded = () => selectSettings(getState()).onboardingDone;
+  const subscriptions = [
+    platform.commandQueue.subscribe(() => dispatch(applyQueuedCommands())),
+    platform.incomingLinks.subscribe(url => {
+      const route = getLinkRoute(url);
+      if (route && isOnboarded()) {
+        dispatch(screenRequested(route));
+      }
+    }),
+  ];
+  // Covers a command that arrived between the launch's drain and the subscription.
+  dispatch(applyQueuedCommands());
+  await take(isAnyOf(appLaunched, appReset));
+  subscriptions.forEach(unsubscribe => unsubscribe());
+};
+
+export const registerExtensionListeners = startListening => {
+  startListening({ actionCreator: appLaunched, effect: observeNativeEvents });
+  // Discards whatever was queued or published while storage was being wiped.
+  startListening({
+    predicate: (action, state) =>
+      appLaunched.match(action) && !selectSettings(state).onboardingDone,
+    effect: (_, { dispatch }) => dispatch(clearExtensions()),
+  });
+  startListening({
+    predicate: shouldPublish,
+    effect: (_, { dispatch }) => dispatch(publishSnapshot()),
+  });
+};
