@@ -25,19 +25,28 @@ const BENEFITS = [
     title: 'Twice the notes',
     description: 'Six a day for your friends, not three',
   },
-  {
-    icon: 'palette',
-    title: 'App icons and timer skins',
-    description: 'For your Home Screen and Dynamic Island',
-    isIosOnly: true,
-  },
+];
+
+const IOS_STYLE_BENEFIT = {
+  icon: 'palette',
+  title: 'App icons and timer skins',
+  description: 'For your Home Screen and Dynamic Island',
+};
+
+const ANDROID_STYLE_BENEFIT = {
+  icon: 'palette',
+  title: 'App icons',
+  description: 'Three more companions for your home screen',
+};
+
+const listBenefits = () => [
+  ...BENEFITS,
+  Platform.OS === 'android' ? ANDROID_STYLE_BENEFIT : IOS_STYLE_BENEFIT,
 ];
 
 export const BenefitList = () => (
   <Card style={styles.card}>
-    {BENEFITS.filter(
-      ({ isIosOnly }) => !isIosOnly || Platform.OS !== 'android',
-    ).map(({ icon, title, description }) => (
+    {listBenefits().map(({ icon, title, description }) => (
       <View key={title} accessible style={styles.row}>
         <View style={styles.icon}>
           <Icon name={icon} size={20} color="link" />

@@ -1,1 +1,3 @@
-export const createAppIconFakes = () => ({});
+import { createFakeAppIcon } from './createFakeAppIcon';
+
+export const createAppIconFakes = () => ({ appIcon: createFakeAppIcon() });
