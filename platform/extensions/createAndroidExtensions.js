@@ -12,6 +12,7 @@ import { LONG_SIT_REMINDER } from '../../constants/reminders';
 import { createStoredCommandQueue } from '../../repositories/createStoredCommandQueue';
 import { colors } from '../../theme';
 import { MS_PER_SECOND } from '../../utils/dates';
+import { OPEN_APP_PRESS_ACTION } from '../androidPressAction';
 import { addNotifeeEventHandler } from '../reminders/notifeeEvents';
 
 const { id, title, channel, finishActionId } = TIMER_NOTIFICATION;
@@ -39,7 +40,7 @@ const displayTimer = async (session, remainingMs) => {
       showChronometer: true,
       timestamp: session.startedAt,
       timeoutAfter: remainingMs,
-      pressAction: { id: 'default', launchActivity: 'default' },
+      pressAction: OPEN_APP_PRESS_ACTION,
       actions: [{ title: 'Finish', pressAction: { id: finishActionId } }],
     },
   });
