@@ -18,5 +18,5 @@ export const PresenceCount = () => {
 };
 
 const styles = StyleSheet.create({
-  liveDot: { color: colors.link, fontSize: 10 },
+  liveDot: { color: colors.link },
 });

@@ -13,8 +13,8 @@ export const formatAuthorName = name =>
 
 export const describeNewNotes = notes =>
   notes.length === 1
-    ? 'There’s a new note on your wall'
-    : `There are ${notes.length} new notes on your wall`;
+    ? 'New note on your wall'
+    : `${notes.length} new notes on your wall`;
 
 export const describeNewGifts = gifts => {
   const total = gifts.reduce((sum, { amount }) => sum + amount, 0);

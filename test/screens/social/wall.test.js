@@ -107,7 +107,7 @@ test('a refused note can be edited and sent again', async () => {
 
 test('a new note shows a toast without its text', async () => {
   await launchWithNote();
-  expectText('There’s a new note on your wall');
+  expectText('New note on your wall');
   expect(screen.queryByText('Hello')).toBeNull();
 });
 
