@@ -53,7 +53,7 @@ test('a locked skin opens Membership', async () => {
 
   await press('Neon skin, members only');
 
-  expect(screen.getByText('App icons and timer skins')).toBeOnTheScreen();
+  expect(screen.getByText(/^Yearly/)).toBeOnTheScreen();
 });
 
 test('a member’s skin reverts when the membership lapses', async () => {
