@@ -1,6 +1,7 @@
 /**
  * `nativeName` names the iOS icon set and the Android activity alias.
- * Run `npm run generate:icons` after changing a drawing or a background.
+ * After changing `background`, update Android's colors.xml and run
+ * `npm run generate:icons`.
  */
 export const APP_ICONS = [
   {

@@ -14,43 +14,53 @@ const ANDROID_SCALES = { mdpi: 1, hdpi: 1.5, xhdpi: 2, xxhdpi: 3, xxxhdpi: 4 };
 // A launcher mask can crop an adaptive icon to the central 66 of its 108 dp.
 const ADAPTIVE_EXTENT = 304;
 
-/** `props` are those of IconImage in icons/main.js. */
-const IMAGES = [
-  {
-    filePath: `${IOS_CATALOG}/AppIcon.appiconset/AppIcon.png`,
-    sizePx: 1024,
-    props: { extent: 200, backdrop: 'square', hasShadow: true },
-  },
-  ...[2, 3].map(scale => ({
-    filePath: `${IOS_CATALOG}/LaunchImage.imageset/LaunchImage@${scale}x.png`,
-    sizePx: 200 * scale,
-    props: { extent: 200, hasShadow: true },
-  })),
-  ...Object.entries(ANDROID_SCALES).flatMap(([density, scale]) => {
-    const prefix = `${ANDROID_RESOURCES}/mipmap-${density}/ic_launcher`;
-    return [
-      {
-        filePath: `${prefix}.png`,
-        sizePx: 48 * scale,
-        props: { extent: 210, backdrop: 'circle', hasShadow: true },
-      },
-      {
-        filePath: `${prefix}_foreground.png`,
-        sizePx: 108 * scale,
-        props: { extent: ADAPTIVE_EXTENT, hasShadow: true },
-      },
-      {
-        filePath: `${prefix}_monochrome.png`,
-        sizePx: 108 * scale,
-        props: {
-          extent: ADAPTIVE_EXTENT,
-          hasShadow: false,
-          isMonochrome: true,
+// An image's `props` are those of IconImage in icons/main.js.
+const LAUNCH_IMAGES = [2, 3].map(scale => ({
+  filePath: `${IOS_CATALOG}/LaunchImage.imageset/LaunchImage@${scale}x.png`,
+  sizePx: 200 * scale,
+  props: { extent: 200, hasShadow: true },
+}));
+
+const getIosIconPath = ({ nativeName }) => {
+  const name = nativeName ?? 'AppIcon';
+  return `${IOS_CATALOG}/${name}.appiconset/${name}.png`;
+};
+
+const getMipmapName = ({ id, nativeName }) =>
+  nativeName ? `ic_launcher_${id}` : 'ic_launcher';
+
+const listIconImages = icon => {
+  const adaptiveProps = { icon, extent: ADAPTIVE_EXTENT };
+  return [
+    {
+      filePath: getIosIconPath(icon),
+      sizePx: 1024,
+      props: { icon, extent: 200, backdrop: 'square', hasShadow: true },
+    },
+    ...Object.entries(ANDROID_SCALES).flatMap(([density, scale]) => {
+      const prefix = `${ANDROID_RESOURCES}/mipmap-${density}/${getMipmapName(
+        icon,
+      )}`;
+      return [
+        {
+          filePath: `${prefix}.png`,
+          sizePx: 48 * scale,
+          props: { icon, extent: 210, backdrop: 'circle', hasShadow: true },
         },
-      },
-    ];
-  }),
-];
+        {
+          filePath: `${prefix}_foreground.png`,
+          sizePx: 108 * scale,
+          props: { ...adaptiveProps, hasShadow: true },
+        },
+        {
+          filePath: `${prefix}_monochrome.png`,
+          sizePx: 108 * scale,
+          props: { ...adaptiveProps, hasShadow: false, isMonochrome: true },
+        },
+      ];
+    }),
+  ];
+};
 
 // A Live Activity does not draw an image that is larger than its presentation.
 const WIDGET_VARIANTS = {
@@ -111,9 +121,13 @@ try {
   const { COMPANIONS } = await server.ssrLoadModule(
     path.join(PROJECT_ROOT, 'constants/companions.js'),
   );
+  const { APP_ICONS } = await server.ssrLoadModule(
+    path.join(PROJECT_ROOT, 'constants/appIcons.js'),
+  );
+  const iconImages = APP_ICONS.flatMap(listIconImages);
   const widgetImages = Object.keys(COMPANIONS).flatMap(listWidgetImages);
   widgetImages.forEach(writeImageSet);
-  for (const image of [...IMAGES, ...widgetImages]) {
+  for (const image of [...iconImages, ...LAUNCH_IMAGES, ...widgetImages]) {
     await renderImage(page, server.resolvedUrls.local[0], image);
   }
 } finally {

@@ -1,1 +1,41 @@
-export const AppIconSection = () => null;
+import { StyleSheet, View } from 'react-native';
+import { APP_ICONS } from '../../constants/appIcons';
+import { useAppIcon } from '../../hooks/appIcon/useAppIcon';
+import { spacing } from '../../theme';
+import { SettingsSection } from '../settings/SettingsSection';
+import { AppIconOption } from './AppIconOption';
+
+export const AppIconSection = () => {
+  const { activeIcon, isMember, isIconLocked, selectIcon } = useAppIcon();
+
+  return (
+    <SettingsSection
+      title="App icon"
+      footnote={
+        isMember
+          ? 'The icon goes back to Ply if your membership ends.'
+          : 'Icons with a crown are for members.'
+      }
+    >
+      <View role="radiogroup" aria-label="App icon" style={styles.options}>
+        {APP_ICONS.map(icon => (
+          <AppIconOption
+            key={icon.id}
+            icon={icon}
+            isSelected={icon === activeIcon}
+            isLocked={isIconLocked(icon)}
+            onPress={() => selectIcon(icon)}
+          />
+        ))}
+      </View>
+    </SettingsSection>
+  );
+};
+
+const styles = StyleSheet.create({
+  options: {
+    flexDirection: 'row',
+    gap: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
+});

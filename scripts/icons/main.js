@@ -1,28 +1,25 @@
 import { createRoot } from 'react-dom/client';
+import { getIconFrame } from '../../components/appIcon/iconGeometry';
 import { CompanionFigure } from '../../components/art/companions/Companion';
-import { DEFAULT_COMPANION_ID } from '../../constants/companions';
-import { colors } from '../../theme';
-
-/** Centre of the standing figure, in its own viewBox. */
-const FIGURE_CENTRE = { x: 106, y: 120 };
+import { getAppIcon } from '../../constants/appIcons';
 
 // Maps brightness to alpha, which cuts the outline and the face out of the body.
 const MONOCHROME_MATRIX = '0 0 0 0 1  0 0 0 0 1  0 0 0 0 1  2 2 2 0 -2.2';
 
 /** `extent` is the side of the square that is drawn, in figure units. */
 const IconImage = ({
-  companionId = DEFAULT_COMPANION_ID,
+  icon = getAppIcon(),
+  companionId = icon.companionId,
   mood = 'idle',
-  centre = FIGURE_CENTRE,
+  centre,
   extent,
   backdrop,
   hasShadow,
   isMonochrome,
 }) => {
-  const x = centre.x - extent / 2;
-  const y = centre.y - extent / 2;
+  const { x, y, side } = getIconFrame(icon, extent, centre);
   return (
-    <svg display="block" viewBox={`${x} ${y} ${extent} ${extent}`}>
+    <svg display="block" viewBox={`${x} ${y} ${side} ${side}`}>
       <filter id="monochrome" colorInterpolationFilters="sRGB">
         <feColorMatrix values={MONOCHROME_MATRIX} />
       </filter>
@@ -30,10 +27,10 @@ const IconImage = ({
         <rect
           x={x}
           y={y}
-          width={extent}
-          height={extent}
-          rx={backdrop === 'circle' ? extent / 2 : 0}
-          fill={colors.primary}
+          width={side}
+          height={side}
+          rx={backdrop === 'circle' ? side / 2 : 0}
+          fill={icon.background}
         />
       )}
       <g filter={isMonochrome ? 'url(#monochrome)' : undefined}>

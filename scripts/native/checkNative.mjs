@@ -1,4 +1,5 @@
 // Static checks of ios/ and android/ that need neither Xcode nor the Android SDK.
+import { runCommand } from './projectFiles.mjs';
 import {
   checkAndroidResources,
   checkAssetCatalogs,
@@ -12,6 +13,16 @@ import {
   checkXcodeVersion,
 } from './xcodeProject.mjs';
 
+// These are Jest tests because they load the app's own modules.
+const checkJavaScriptContracts = () => {
+  runCommand(process.execPath, [
+    'node_modules/jest/bin/jest.js',
+    '--runInBand',
+    'test/unit/native/',
+  ]);
+  return [];
+};
+
 /** A check returns a message for each problem, or throws. */
 const CHECKS = {
   'Xcode project references': checkXcodeReferences,
@@ -23,6 +34,7 @@ const CHECKS = {
   'Swift syntax': checkSwiftSyntax,
   'Kotlin syntax and style': checkKotlinStyle,
   'TurboModule codegen and implementations': checkTurboModules,
+  'Specs, adapters, fakes and identifiers': checkJavaScriptContracts,
 };
 
 const collectProblems = check => {

@@ -1,1 +1,3 @@
-export const appIconFeature = {};
+import { registerAppIconListeners } from './appIconListeners';
+
+export const appIconFeature = { registerListeners: registerAppIconListeners };
