@@ -1,1 +1,73 @@
-export const SyncSection = () => null;
+import { useDispatch, useSelector } from 'react-redux';
+import { usePlatform } from '../../context/PlatformContext';
+import { useSettings } from '../../hooks/useSettings';
+import { getSyncProblem } from '../../services/sync/syncProblems';
+import { selectNow } from '../../store/clockSlice';
+import { selectSyncStatus } from '../../store/sync/syncSlice';
+import { runSync } from '../../store/sync/syncThunks';
+import { MS_PER_MINUTE } from '../../utils/dates';
+import { formatAge, formatCount } from '../../utils/format';
+import { LinkRow } from '../common/LinkRow';
+import { Notice } from '../common/Notice';
+import { SettingsSection } from '../settings/SettingsSection';
+import { SyncProblemNotice } from './SyncProblemNotice';
+import { SyncSwitch } from './SyncSwitch';
+
+const describeLastSync = (lastSyncedAt, now) => {
+  if (lastSyncedAt === null) {
+    return 'Not synced yet';
+  }
+  const ageMs = now - lastSyncedAt;
+  return ageMs < MS_PER_MINUTE
+    ? 'Last synced just now'
+    : `Last synced ${formatAge(ageMs)} ago`;
+};
+
+const SyncStatus = () => {
+  const dispatch = useDispatch();
+  const now = useSelector(selectNow);
+  const { runningCount, lastSyncedAt, problemCode, unreadableCount } =
+    useSelector(selectSyncStatus);
+  const isSyncing = runningCount > 0;
+
+  return (
+    <>
+      <LinkRow
+        icon="cloud-sync-outline"
+        trailingIcon="refresh"
+        title="Sync now"
+        description={
+          isSyncing ? 'Syncing…' : describeLastSync(lastSyncedAt, now)
+        }
+        disabled={isSyncing}
+        onPress={() => dispatch(runSync())}
+      />
+      {problemCode && (
+        <SyncProblemNotice problem={getSyncProblem(problemCode)} />
+      )}
+      {!problemCode && unreadableCount > 0 && (
+        <Notice
+          title={`${formatCount(unreadableCount, 'record')} couldn’t be read`}
+          message="Nothing in iCloud was overwritten. Update Twoply on this phone to sync everything."
+        />
+      )}
+    </>
+  );
+};
+
+export const SyncSection = () => {
+  const { cloudKit } = usePlatform();
+  const { syncOn } = useSettings();
+
+  return (
+    cloudKit && (
+      <SettingsSection
+        title="iCloud"
+        footnote="Turning sync off keeps your records, both here and in iCloud."
+      >
+        <SyncSwitch />
+        {syncOn && <SyncStatus />}
+      </SettingsSection>
+    )
+  );
+};

@@ -3,6 +3,8 @@ import { CREATE_VISIT_LOG } from './001_createVisitLog';
 import { CREATE_SHOP } from './002_createShop';
 import { CREATE_STREAKS } from './003_createStreaks';
 import { CREATE_COMMAND_RECEIPTS } from './004_createCommandReceipts';
+import { CREATE_HEALTH_SAMPLES } from './005_createHealthSamples';
+import { CREATE_SYNC_QUEUE } from './006_createSyncQueue';
 
 // The schema version is the number of applied entries. Never edit a released one.
 const MIGRATIONS = [
@@ -10,6 +12,8 @@ const MIGRATIONS = [
   CREATE_SHOP,
   CREATE_STREAKS,
   CREATE_COMMAND_RECEIPTS,
+  CREATE_HEALTH_SAMPLES,
+  CREATE_SYNC_QUEUE,
 ];
 
 /** Applies the pending migrations, all or none. */

@@ -1,1 +1,2 @@
-export const createHealthFakes = () => ({});
+/** No Health, so that its prompt covers no screen. Tests opt in with `createFakeHealth`. */
+export const createHealthFakes = () => ({ health: null });

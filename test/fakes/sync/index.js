@@ -1,1 +1,3 @@
-export const createSyncFakes = () => ({});
+import { createFakeCloudKit } from './createFakeCloudKit';
+
+export const createSyncFakes = () => ({ cloudKit: createFakeCloudKit() });
