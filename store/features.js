@@ -30,8 +30,9 @@ export const FEATURES = [
   toiletsFeature,
   backupFeature,
   socialFeature,
+  // Its reset step changes a setting, which makes the extensions read storage.
+  syncFeature,
   extensionsFeature,
   healthFeature,
-  syncFeature,
   appIconFeature,
 ];

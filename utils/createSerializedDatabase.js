@@ -1,3 +1,5 @@
+import { createTaskQueue } from './createTaskQueue';
+
 /**
  * Gives one SQLite connection transactions that are isolated from other callers.
  * Operations run one at a time, so a query never reads uncommitted rows. Inside
@@ -5,13 +7,7 @@
  * itself would wait for the transaction to end.
  */
 export const createSerializedDatabase = ({ executeSql, deleteDatabase }) => {
-  let queueTail = Promise.resolve();
-
-  const enqueueOperation = operation => {
-    const result = queueTail.then(operation);
-    queueTail = Promise.allSettled([result]).then(() => undefined);
-    return result;
-  };
+  const enqueueOperation = createTaskQueue();
 
   const query = (sql, params = []) => executeSql(sql, params);
 

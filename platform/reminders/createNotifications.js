@@ -10,6 +10,7 @@ import { Platform } from 'react-native';
 import { REMINDER_CHANNEL } from '../../constants/reminders';
 import { createBufferedEmitter } from '../../utils/createBufferedEmitter';
 import { logError } from '../../utils/errors';
+import { OPEN_APP_PRESS_ACTION } from '../androidPressAction';
 import { addNotifeeEventHandler } from './notifeeEvents';
 
 const isAuthorized = async ({ authorizationStatus }) =>
@@ -39,7 +40,7 @@ const scheduleNotification = async ({ id, title, body, timestamp }) => {
       android: {
         channelId: REMINDER_CHANNEL.id,
         smallIcon: 'ic_notification',
-        pressAction: { id: 'default', launchActivity: 'default' },
+        pressAction: OPEN_APP_PRESS_ACTION,
       },
       ios: { sound: 'default' },
     },

@@ -31,7 +31,10 @@ export const renderApp = async givenPlatform => {
 /** Discards the running app and its memory, as when the system kills it. */
 export const killApp = () => {
   screen.unmount();
+  // Clearing the timers also resets the fake clock.
+  const now = Date.now();
   jest.clearAllTimers();
+  jest.setSystemTime(now);
 };
 
 /** Renders one component with a launched store, and without navigation. */

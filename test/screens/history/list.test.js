@@ -101,6 +101,7 @@ test('a day in Insights opens in History, each time it is pressed', async () => 
       at: `2026-06-${time}:00:00Z`,
       urineColour: 2,
     })),
+    { isMember: true },
   );
   for (let attempt = 0; attempt < 2; attempt++) {
     await press('Insights');
