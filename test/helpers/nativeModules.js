@@ -39,7 +39,3 @@ export const createNativeModuleMock = specName => {
     emitEvent: (name, payload) => emitters[name].emit(payload),
   };
 };
-
-/** Returns the error that a TurboModule rejects with. */
-export const createNativeError = code =>
-  Object.assign(new Error(`Native error ${code}.`), { code: String(code) });

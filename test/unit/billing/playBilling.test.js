@@ -1,11 +1,9 @@
 import { WEEKLY_PLAN, YEARLY_PLAN } from '../../../constants/membership';
 import { createPlayBilling } from '../../../platform/billing/createPlayBilling';
 import { MS_PER_DAY } from '../../../utils/dates';
+import { createNativeError } from '../../fakes/createNativeError';
 import { silenceWarnings } from '../../helpers/logging';
-import {
-  createNativeError,
-  createNativeModuleMock,
-} from '../../helpers/nativeModules';
+import { createNativeModuleMock } from '../../helpers/nativeModules';
 
 silenceWarnings();
 
@@ -101,7 +99,7 @@ test.each([
 );
 
 test('a failed acknowledgement keeps access and is retried by the next read', async () => {
-  play.acknowledgePurchase.mockRejectedValueOnce(createNativeError(12));
+  play.acknowledgePurchase.mockRejectedValueOnce(createNativeError('12'));
   expect(await readEntitlements()).toHaveLength(1);
   await readEntitlements();
   expect(play.acknowledgePurchase).toHaveBeenCalledTimes(2);
@@ -122,7 +120,9 @@ test('a bad signature is neither granted nor acknowledged', async () => {
 test.each([-3, -1, 2, 3, 12])(
   'a read that fails with responseCode %i is unreachable, not empty',
   async responseCode => {
-    play.queryPurchases.mockRejectedValue(createNativeError(responseCode));
+    play.queryPurchases.mockRejectedValue(
+      createNativeError(String(responseCode)),
+    );
     await expect(billing.getEntitlements()).rejects.toMatchObject({
       code: 'store_unreachable',
     });
@@ -169,7 +169,7 @@ test.each([
 );
 
 test('a sheet that cannot open rejects', async () => {
-  play.launchBillingFlow.mockRejectedValue(createNativeError(-1));
+  play.launchBillingFlow.mockRejectedValue(createNativeError('-1'));
   await expect(billing.purchaseProduct(productId)).rejects.toMatchObject({
     code: 'store_unreachable',
   });

@@ -1,10 +1,8 @@
 import { YEARLY_PLAN } from '../../../constants/membership';
 import { createStoreKitBilling } from '../../../platform/billing/createStoreKitBilling';
 import { MS_PER_DAY } from '../../../utils/dates';
-import {
-  createNativeError,
-  createNativeModuleMock,
-} from '../../helpers/nativeModules';
+import { createNativeError } from '../../fakes/createNativeError';
+import { createNativeModuleMock } from '../../helpers/nativeModules';
 
 const { productId } = YEARLY_PLAN;
 const getTimeInDays = dayCount => Date.now() + dayCount * MS_PER_DAY;

@@ -4,6 +4,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import initSqlJs from 'sql.js';
 import { createFakePlatform } from '../../fakes/createFakePlatform';
+import { createFakeHealth } from '../../fakes/health/createFakeHealth';
 import { nodeFontFiles } from '../../fakes/reports/nodeFontFiles';
 import {
   createNativeModuleMock,
@@ -81,7 +82,10 @@ describe.each(['ios', 'android'])('on %s', os => {
   let fakes;
 
   beforeAll(async () => {
-    fakes = createFakePlatform(await initSqlJs(), { fontFiles: nodeFontFiles });
+    fakes = createFakePlatform(await initSqlJs(), {
+      fontFiles: nodeFontFiles,
+      health: createFakeHealth(),
+    });
     ({ platform, nativeModules } = loadPlatform(os));
   });
 
