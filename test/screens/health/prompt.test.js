@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { readSettings } from '../../../repositories/settingsRepository';
 import { deleteVisit } from '../../../services/visit/visitService';
 import { createFakeHealth } from '../../fakes/health/createFakeHealth';
 import { createTestPlatform } from '../../helpers/createTestPlatform';
@@ -8,9 +9,9 @@ import {
   press,
   renderApp,
   setAppState,
-  waitUntilIdle,
 } from '../../helpers/renderApp';
 import { listAllVisits } from '../../helpers/visits';
+import { toggleSwitch } from '../settings/helpers';
 
 const HEALTH_SWITCH = 'Write to Apple Health';
 const PROMPT = /to Health\?$/;
@@ -23,11 +24,6 @@ const saveType = async bristol => {
   for (const label of ['Start', 'Finish', 'Stool', type, /^Save/]) {
     await press(label);
   }
-};
-
-const setSwitch = async (label, isOn) => {
-  fireEvent(screen.getByLabelText(label), 'valueChange', isOn);
-  await waitUntilIdle();
 };
 
 const addSymptomThroughPrompt = async () => {
@@ -56,7 +52,6 @@ test('Add asks for access, writes the symptom and turns the switch on', async ()
   const platform = await renderAppWithHealth();
   await saveType(2);
   await press('Add');
-  await press('Settings');
 
   expect(platform.health.listSamples()).toMatchObject([
     { symptom: 'constipation' },
@@ -64,7 +59,7 @@ test('Add asks for access, writes the symptom and turns the switch on', async ()
   expect(await listAllVisits(platform)).toMatchObject([
     { healthWritten: 'constipation' },
   ]);
-  expect(screen.getByLabelText(HEALTH_SWITCH)).toBeChecked();
+  expect(readSettings(platform.keyValueStore).healthOn).toBe(true);
 });
 
 test('a denial at the prompt writes nothing and says so', async () => {
@@ -81,9 +76,9 @@ test('a denial leaves the switch off with a message', async () => {
   const platform = await renderAppWithHealth();
   platform.health.setAllowedSymptoms([]);
   await press('Settings');
-  await setSwitch(HEALTH_SWITCH, true);
+  await toggleSwitch(HEALTH_SWITCH, true);
 
-  expect(screen.getByLabelText(HEALTH_SWITCH)).not.toBeChecked();
+  expect(readSettings(platform.keyValueStore).healthOn).toBe(false);
   expect(screen.getByText('Health access is off')).toBeOnTheScreen();
 });
 
@@ -94,7 +89,7 @@ test('revoking access outside the app turns the switch off', async () => {
   platform.health.setAllowedSymptoms([]);
   await setAppState(platform, 'active');
 
-  expect(screen.getByLabelText(HEALTH_SWITCH)).not.toBeChecked();
+  expect(readSettings(platform.keyValueStore).healthOn).toBe(false);
 });
 
 test('“Don’t ask again” stops the prompt until Settings turns it back on', async () => {
@@ -105,7 +100,7 @@ test('“Don’t ask again” stops the prompt until Settings turns it back on',
   expect(screen.queryByText(PROMPT)).toBeNull();
 
   await press('Settings');
-  await setSwitch('Ask after a visit', true);
+  await toggleSwitch('Ask after a visit', true);
   killApp();
   await renderApp(platform);
   await saveType(6);

@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { readSettings } from '../../../repositories/settingsRepository';
 import { syncRecords } from '../../../services/sync/syncService';
 import { createNativeError } from '../../fakes/createNativeError';
 import { DEFAULT_ACCOUNT_ID as ACCOUNT } from '../../fakes/sync/createFakeCloudKit';
@@ -13,13 +14,11 @@ import {
 } from '../../helpers/renderApp';
 import { createLinkedDevices, syncDevices } from '../../helpers/sync';
 import { listAllVisits, logVisit } from '../../helpers/visits';
+import { toggleSwitch } from '../settings/helpers';
 
 const SYNC_SWITCH = 'iCloud sync';
 
-const turnOnSync = async () => {
-  fireEvent(screen.getByLabelText(SYNC_SWITCH), 'valueChange', true);
-  await waitUntilIdle();
-};
+const turnOnSync = () => toggleSwitch(SYNC_SWITCH, true);
 
 const openLastOnboardingPage = async () => {
   await press('Next');
@@ -165,7 +164,7 @@ describe('with two linked devices', () => {
     await deleteAllData();
     await openLastOnboardingPage();
     await turnOnSync();
-    expect(screen.getByLabelText(SYNC_SWITCH)).not.toBeChecked();
+    expect(readSettings(first.keyValueStore).syncOn).toBe(false);
     expect(screen.getByText(/^Sync can be turned on once/)).toBeOnTheScreen();
 
     killApp();
