@@ -1,11 +1,11 @@
-const queueTails = new WeakMap();
+import { createTaskQueue } from './createTaskQueue';
+
+const taskQueues = new WeakMap();
 
 /** Runs `task` after every earlier task for the same `resource` has settled. */
 export const runExclusively = (resource, task) => {
-  const result = Promise.resolve(queueTails.get(resource)).then(task);
-  queueTails.set(
-    resource,
-    Promise.allSettled([result]).then(() => undefined),
-  );
-  return result;
+  if (!taskQueues.has(resource)) {
+    taskQueues.set(resource, createTaskQueue());
+  }
+  return taskQueues.get(resource)(task);
 };
