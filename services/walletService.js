@@ -7,7 +7,7 @@ import {
   readBalance,
   readSpendableBalance,
   walletRecord,
-} from '../repositories/rollRepository';
+} from '../repositories/shop/rollRepository';
 import { getLocalDate } from '../utils/dates';
 import { logError, UserError } from '../utils/errors';
 import { formatCount, formatInteger } from '../utils/format';

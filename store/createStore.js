@@ -53,3 +53,16 @@ export const createStore = platform => {
         ),
   });
 };
+
+const stores = new WeakMap();
+
+/**
+ * Returns the only store of `platform`. Android can recreate the activity while
+ * JavaScript keeps running, and a second store would duplicate every worker.
+ */
+export const getStore = platform => {
+  if (!stores.has(platform)) {
+    stores.set(platform, createStore(platform));
+  }
+  return stores.get(platform);
+};

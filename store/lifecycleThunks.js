@@ -4,7 +4,7 @@ import { selectToday, updateClock } from './clockSlice';
 import { appForegrounded, appLaunched } from './events';
 import { applyQueuedCommands } from './extensions/extensionThunks';
 import { FEATURES } from './features';
-import { launchFailed } from './launchSlice';
+import { launchFailed, selectLaunch } from './launchSlice';
 import { settingsLoaded } from './settingsSlice';
 import { finishExpiredSession } from './visit/sessionThunks';
 import { refreshWallet, walletLoaded } from './walletSlice';
@@ -50,7 +50,12 @@ export const advanceClock = () => async (dispatch, getState) => {
   }
 };
 
-export const resumeApp = () => async dispatch => {
-  await dispatch(advanceClock());
-  dispatch(appForegrounded());
+export const resumeApp = () => async (dispatch, getState) => {
+  const { status } = selectLaunch(getState());
+  if (status === 'failed') {
+    await dispatch(launchApp());
+  } else if (status === 'ready') {
+    await dispatch(advanceClock());
+    dispatch(appForegrounded());
+  }
 };

@@ -1,5 +1,5 @@
-import { insertRollTransactions } from '../../repositories/rollRepository';
-import { upsertVisits } from '../../repositories/visitRepository';
+import { insertRollTransactions } from '../../repositories/shop/rollRepository';
+import { upsertVisits } from '../../repositories/visit/visitRepository';
 import {
   createRollTransaction,
   getVisitAward,

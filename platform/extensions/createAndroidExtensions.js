@@ -9,7 +9,7 @@ import {
   TIMER_NOTIFICATION,
 } from '../../constants/extensions';
 import { LONG_SIT_REMINDER } from '../../constants/reminders';
-import { createStoredCommandQueue } from '../../repositories/createStoredCommandQueue';
+import { createStoredCommandQueue } from '../../repositories/extensions/createStoredCommandQueue';
 import { colors } from '../../theme';
 import { MS_PER_SECOND } from '../../utils/dates';
 import { OPEN_APP_PRESS_ACTION } from '../androidPressAction';

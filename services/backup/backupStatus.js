@@ -3,7 +3,7 @@ import {
   backupStatusRecord,
   INITIAL_BACKUP_STATUS,
 } from '../../repositories/backupRepository';
-import { countRecords } from '../../repositories/mergeRepository';
+import { countRecords } from '../../repositories/sync/mergeRepository';
 
 export { INITIAL_BACKUP_STATUS };
 

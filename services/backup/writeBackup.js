@@ -1,8 +1,8 @@
 import {
   countRecords,
   forEachRecordPage,
-} from '../../repositories/mergeRepository';
-import { listOwnedItems } from '../../repositories/ownedItemRepository';
+} from '../../repositories/sync/mergeRepository';
+import { listOwnedItems } from '../../repositories/shop/ownedItemRepository';
 import { readSettings } from '../../repositories/settingsRepository';
 import { getLocalDate } from '../../utils/dates';
 import { shareTemporaryFile } from '../files/temporaryFiles';

@@ -6,7 +6,7 @@ import { getFeelingLabel, VISIT_KINDS } from '../../constants/visit';
 import {
   countRecords,
   forEachRecordPage,
-} from '../../repositories/mergeRepository';
+} from '../../repositories/sync/mergeRepository';
 import { getLocalDate, toLocalTime } from '../../utils/dates';
 import { UserError } from '../../utils/errors';
 import { shareTemporaryFile } from '../files/temporaryFiles';

@@ -4,7 +4,7 @@ import { COMMAND_TYPES } from '../../constants/extensions';
 import {
   hasCommandReceipt,
   insertCommandReceipt,
-} from '../../repositories/commandReceiptRepository';
+} from '../../repositories/extensions/commandReceiptRepository';
 import { logError } from '../../utils/errors';
 import { createDraftFields, createUntimedDraft } from '../visit/visitDraft';
 import { timestampSchema, visitFieldsSchema } from '../visit/visitSchema';

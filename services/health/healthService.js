@@ -4,7 +4,10 @@ import {
   markSampleUncertain,
   updateSample,
 } from '../../repositories/healthSampleRepository';
-import { findVisit, upsertVisits } from '../../repositories/visitRepository';
+import {
+  findVisit,
+  upsertVisits,
+} from '../../repositories/visit/visitRepository';
 import { UserError } from '../../utils/errors';
 import { runExclusively } from '../../utils/runExclusively';
 import { getNextUpdatedAt } from '../visit/visitService';

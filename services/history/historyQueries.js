@@ -1,9 +1,9 @@
-import { findLastVisitDate } from '../../repositories/historyRepository';
 import {
   findFirstVisitDate,
+  findLastVisitDate,
   listVisitDays,
-} from '../../repositories/visitDayRepository';
-import { listVisits } from '../../repositories/visitRepository';
+} from '../../repositories/visit/visitDayRepository';
+import { listVisits } from '../../repositories/visit/visitRepository';
 import { getMonthRange, toMonth } from '../../utils/months';
 import { summarizeDays } from './daySummary';
 

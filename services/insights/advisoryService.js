@@ -1,4 +1,4 @@
-import { getDismissalRecord } from '../../repositories/advisoryRepository';
+import { getDismissalRecord } from '../../repositories/insights/advisoryRepository';
 import { isDarkUrineAdvisoryDue } from '../urine/urineService';
 import { findLastingChange } from './lastingChange';
 

@@ -2,13 +2,13 @@ import {
   countStoolsByType,
   countVisitsByHour,
   summarizeDurations,
-} from '../../repositories/statisticsRepository';
+} from '../../repositories/insights/statisticsRepository';
 import {
   countBestStreak,
   countCurrentStreak,
   findFirstVisitDate,
   listVisitDays,
-} from '../../repositories/visitDayRepository';
+} from '../../repositories/visit/visitDayRepository';
 import { listLocalDates } from '../../utils/dates';
 import { sumCounts } from './counts';
 

@@ -1,4 +1,4 @@
-import { countStoolsByType } from '../../repositories/statisticsRepository';
+import { countStoolsByType } from '../../repositories/insights/statisticsRepository';
 import { addLocalDays, getTrailingRange } from '../../utils/dates';
 import { countStoolsInGroup, sumCounts } from './counts';
 

@@ -1,17 +1,20 @@
 import {
   deleteRollTransactions,
   findRecordsByIds,
-} from '../../repositories/mergeRepository';
+} from '../../repositories/sync/mergeRepository';
 import {
   listOwnedItems,
   upsertOwnedItems,
-} from '../../repositories/ownedItemRepository';
-import { insertRollTransactions } from '../../repositories/rollRepository';
+} from '../../repositories/shop/ownedItemRepository';
+import { insertRollTransactions } from '../../repositories/shop/rollRepository';
 import {
   deleteTombstones,
   upsertTombstones,
-} from '../../repositories/tombstoneRepository';
-import { deleteVisits, upsertVisits } from '../../repositories/visitRepository';
+} from '../../repositories/visit/tombstoneRepository';
+import {
+  deleteVisits,
+  upsertVisits,
+} from '../../repositories/visit/visitRepository';
 import { findAdjustment, isAdjustment, reconcileOverdraft } from './overdraft';
 import {
   compareRollTransactions,

@@ -2,11 +2,11 @@ import {
   deleteRollTransactions,
   findLatestRollTime,
   findLowestOverdraft,
-} from '../../repositories/mergeRepository';
+} from '../../repositories/sync/mergeRepository';
 import {
   findRollTransaction,
   insertRollTransactions,
-} from '../../repositories/rollRepository';
+} from '../../repositories/shop/rollRepository';
 import { compareRollTransactions } from './versionOrder';
 
 const ADJUSTMENT_ID = 'adjustment:overdraft';

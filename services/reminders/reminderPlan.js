@@ -3,7 +3,7 @@ import {
   MISSED_DAY_HORIZON_DAYS,
   MISSED_DAY_REMINDER,
 } from '../../constants/reminders';
-import { listVisitDays } from '../../repositories/visitDayRepository';
+import { listVisitDays } from '../../repositories/visit/visitDayRepository';
 import {
   addLocalDays,
   getLocalDate,

@@ -2,8 +2,8 @@ import {
   countBloodVisits,
   countReadingsByColour,
   countUrineFlags,
-} from '../../repositories/statisticsRepository';
-import { findFirstVisitDate } from '../../repositories/visitDayRepository';
+} from '../../repositories/insights/statisticsRepository';
+import { findFirstVisitDate } from '../../repositories/visit/visitDayRepository';
 import { loadDailyCounts, loadPatterns } from '../insights/insightsQueries';
 import { getPeriodRange } from './reportPeriod';
 

@@ -2,11 +2,11 @@ import { findShopItem } from '../../constants/shopItems';
 import {
   listOwnedItems,
   upsertOwnedItems,
-} from '../../repositories/ownedItemRepository';
+} from '../../repositories/shop/ownedItemRepository';
 import {
   findRollTransaction,
   insertRollTransactions,
-} from '../../repositories/rollRepository';
+} from '../../repositories/shop/rollRepository';
 import { UserError } from '../../utils/errors';
 import { getDebitTime } from '../merge/overdraft';
 import { getNextUpdatedAt } from '../visit/visitService';

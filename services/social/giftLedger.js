@@ -4,7 +4,7 @@ import {
   insertRollHold,
   insertRollTransactions,
   listRollHolds,
-} from '../../repositories/rollRepository';
+} from '../../repositories/shop/rollRepository';
 import { getDebitTime, reconcileOverdraft } from '../merge/overdraft';
 import { createRollTransaction, requireSpendableRolls } from '../walletService';
 

@@ -1,8 +1,8 @@
 import {
   readPendingCopyDeletions,
   writePendingCopyDeletions,
-} from '../../repositories/pendingCopyDeletionRepository';
-import { findSyncLink } from '../../repositories/syncRepository';
+} from '../../repositories/sync/pendingCopyDeletionRepository';
+import { findSyncLink } from '../../repositories/sync/syncRepository';
 import { createId } from '../../utils/ids';
 import { createSyncError, isZoneMissing } from './syncErrors';
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { findRecordsByIds } from '../../repositories/mergeRepository';
-import { listOwnedItems } from '../../repositories/ownedItemRepository';
+import { findRecordsByIds } from '../../repositories/sync/mergeRepository';
+import { listOwnedItems } from '../../repositories/shop/ownedItemRepository';
 import {
   ownedItemSchema,
   rollTransactionSchema,

@@ -3,7 +3,7 @@ import {
   listQueueEntries,
   replaceSyncLink,
   updateLastSyncedAt,
-} from '../../repositories/syncRepository';
+} from '../../repositories/sync/syncRepository';
 import { runExclusively } from '../../utils/runExclusively';
 import {
   createZoneClient,

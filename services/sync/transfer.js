@@ -4,7 +4,7 @@ import {
   enqueueNames,
   listQueueEntries,
   updateChangeToken,
-} from '../../repositories/syncRepository';
+} from '../../repositories/sync/syncRepository';
 import { mergeRecords } from '../merge/mergeRecords';
 import { fetchFromCopy, MARKER_NAME } from './cloudCopy';
 import {

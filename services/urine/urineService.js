@@ -1,7 +1,7 @@
 import {
   findPreviousReading,
   listReadings,
-} from '../../repositories/urineRepository';
+} from '../../repositories/visit/urineRepository';
 import { getTrailingRange } from '../../utils/dates';
 import { DARK_RUN_WINDOW_DAY_COUNT, hasDarkRun } from './darkRun';
 import { calculateUrineStatistics } from './statistics';

@@ -4,7 +4,7 @@ import {
   findRunningSession,
   listSessions,
   upsertSession,
-} from '../../repositories/sessionRepository';
+} from '../../repositories/visit/sessionRepository';
 import { MS_PER_SECOND } from '../../utils/dates';
 import { createId } from '../../utils/ids';
 

@@ -2,13 +2,13 @@ import { INITIAL_FORM_DEFAULTS } from '../../constants/visit';
 import {
   countCurrentStreak,
   listVisitDays,
-} from '../../repositories/visitDayRepository';
+} from '../../repositories/visit/visitDayRepository';
 import {
   findLastCreatedVisit,
   findLatestVisit,
   findVisit,
   listRecentScrollingApps,
-} from '../../repositories/visitRepository';
+} from '../../repositories/visit/visitRepository';
 import { MS_PER_SECOND } from '../../utils/dates';
 
 const MAX_SCROLLING_APP_CHIPS = 10;

@@ -1,15 +1,15 @@
 import { includesStool, includesUrine } from '../../constants/visit';
-import { deleteSession } from '../../repositories/sessionRepository';
+import { deleteSession } from '../../repositories/visit/sessionRepository';
 import {
   deleteTombstones,
   findTombstone,
   upsertTombstones,
-} from '../../repositories/tombstoneRepository';
+} from '../../repositories/visit/tombstoneRepository';
 import {
   deleteVisits,
   findVisit,
   upsertVisits,
-} from '../../repositories/visitRepository';
+} from '../../repositories/visit/visitRepository';
 import { toLocalDate } from '../../utils/dates';
 import { UserError } from '../../utils/errors';
 import { awardVisit } from '../walletService';

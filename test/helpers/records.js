@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { URINE_FLAGS } from '../../constants/urineFlags';
 import { FEELINGS, VISIT_KINDS } from '../../constants/visit';
-import { listOwnedItems } from '../../repositories/ownedItemRepository';
-import { readBalance } from '../../repositories/rollRepository';
+import { listOwnedItems } from '../../repositories/shop/ownedItemRepository';
+import { readBalance } from '../../repositories/shop/rollRepository';
 import { createRollTransaction } from '../../services/walletService';
 import { createFakeLocale } from '../fakes/createFakeLocale';
 import { buildVisit } from './visits';

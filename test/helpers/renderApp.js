@@ -23,7 +23,8 @@ export const waitUntilIdle = async () => {
 /** Launches the whole app. Call it again with the same platform to restart it. */
 export const renderApp = async givenPlatform => {
   const platform = givenPlatform ?? (await createTestPlatform());
-  render(<App platform={platform} />);
+  // A copy has its own store, as a new process does.
+  render(<App platform={{ ...platform }} />);
   await waitUntilIdle();
   return platform;
 };

@@ -1,4 +1,4 @@
-import { insertRollTransactions } from '../../repositories/rollRepository';
+import { insertRollTransactions } from '../../repositories/shop/rollRepository';
 import { createRollTransaction } from '../../services/walletService';
 import { createId } from '../../utils/ids';
 

@@ -1,4 +1,7 @@
-import { listVisits, upsertVisits } from '../../repositories/visitRepository';
+import {
+  listVisits,
+  upsertVisits,
+} from '../../repositories/visit/visitRepository';
 import {
   createDraftFields,
   createUntimedDraft,

@@ -1,4 +1,4 @@
-import { listVisits } from '../../../repositories/visitRepository';
+import { listVisits } from '../../../repositories/visit/visitRepository';
 import { UserError } from '../../../utils/errors';
 import { yieldToEventLoop } from '../../../utils/yieldToEventLoop';
 import { formatPeriod } from '../reportPeriod';

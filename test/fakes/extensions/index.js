@@ -1,4 +1,4 @@
-import { createStoredCommandQueue } from '../../../repositories/createStoredCommandQueue';
+import { createStoredCommandQueue } from '../../../repositories/extensions/createStoredCommandQueue';
 import { createBufferedEmitter } from '../../../utils/createBufferedEmitter';
 import { createFakeKeyValueStore } from '../createFakeKeyValueStore';
 import { createFakeLocale } from '../createFakeLocale';

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { readBalance } from '../../../repositories/rollRepository';
+import { readBalance } from '../../../repositories/shop/rollRepository';
 import { createTestPlatform } from '../../helpers/createTestPlatform';
 import { grantMembership } from '../../helpers/membership';
 import {

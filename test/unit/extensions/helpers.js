@@ -1,4 +1,4 @@
-import { listSessions } from '../../../repositories/sessionRepository';
+import { listSessions } from '../../../repositories/visit/sessionRepository';
 import { createStore } from '../../../store/createStore';
 import { launchApp } from '../../../store/lifecycleThunks';
 import { setTime } from '../../helpers/time';

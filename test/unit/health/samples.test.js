@@ -1,4 +1,4 @@
-import { findVisit } from '../../../repositories/visitRepository';
+import { findVisit } from '../../../repositories/visit/visitRepository';
 import {
   addSymptom,
   reconcileSamples,

@@ -3,7 +3,7 @@ import { CREATE_STREAKS } from '../../../repositories/migrations/003_createStrea
 import {
   deleteVisits,
   upsertVisits,
-} from '../../../repositories/visitRepository';
+} from '../../../repositories/visit/visitRepository';
 import {
   loadDailyCounts,
   loadStreaks,

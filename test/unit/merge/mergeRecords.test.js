@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { readBalance } from '../../../repositories/rollRepository';
+import { readBalance } from '../../../repositories/shop/rollRepository';
 import { mergeRecords } from '../../../services/merge/mergeRecords';
 import { createTestPlatform } from '../../helpers/createTestPlatform';
 import {

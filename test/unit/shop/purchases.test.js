@@ -1,10 +1,10 @@
 import { SHOP_ITEMS } from '../../../constants/shopItems';
-import { upsertOwnedItems } from '../../../repositories/ownedItemRepository';
+import { upsertOwnedItems } from '../../../repositories/shop/ownedItemRepository';
 import {
   deleteRollHold,
   insertRollHold,
   readBalance,
-} from '../../../repositories/rollRepository';
+} from '../../../repositories/shop/rollRepository';
 import { resolveEquippedItems } from '../../../services/shop/equippedItems';
 import {
   loadOwnedItems,

@@ -1,4 +1,4 @@
-import { readBalance } from '../../../repositories/rollRepository';
+import { readBalance } from '../../../repositories/shop/rollRepository';
 import { deleteAllData } from '../../../store/resetThunks';
 import { updateSettings } from '../../../store/settingsSlice';
 import { selectProfile } from '../../../store/social/socialSelectors';

@@ -1,7 +1,7 @@
 import {
   readBalance,
   readSpendableBalance,
-} from '../../../repositories/rollRepository';
+} from '../../../repositories/shop/rollRepository';
 import { selectOutboxItems } from '../../../store/social/socialSelectors';
 import { refreshSocial, sendGift } from '../../../store/social/socialThunks';
 import { selectBalance } from '../../../store/walletSlice';

@@ -1,4 +1,4 @@
-import { readSpendableBalance } from '../../../repositories/rollRepository';
+import { readSpendableBalance } from '../../../repositories/shop/rollRepository';
 import { advanceClock } from '../../../store/lifecycleThunks';
 import {
   selectAllowance,

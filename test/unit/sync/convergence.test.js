@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { SHOP_ITEMS } from '../../../constants/shopItems';
-import { readBalance } from '../../../repositories/rollRepository';
+import { readBalance } from '../../../repositories/shop/rollRepository';
 import { purchaseItem } from '../../../services/shop/shopService';
 import {
   hasQueuedRecords,

@@ -1,4 +1,4 @@
-import { findVisit } from '../../../repositories/visitRepository';
+import { findVisit } from '../../../repositories/visit/visitRepository';
 import { mergeRecords } from '../../../services/merge/mergeRecords';
 import { scheduleCopyDeletion } from '../../../services/sync/cloudCopy';
 import { encodePayload } from '../../../services/sync/cloudRecords';

@@ -1,4 +1,4 @@
-import { findTombstone } from '../../../repositories/tombstoneRepository';
+import { findTombstone } from '../../../repositories/visit/tombstoneRepository';
 import {
   finishSession,
   loadSessions,

@@ -1,4 +1,4 @@
-import { queryFirstRow } from './sql';
+import { queryFirstRow } from '../sql';
 
 /** Returns `{accountId, copyId, changeToken, lastSyncedAt}`, or null. */
 export const findSyncLink = executor =>

@@ -1,5 +1,5 @@
-import { queryFirstRow } from './sql';
-import { toVisit } from './visitRepository';
+import { queryFirstRow } from '../sql';
+import { toVisit } from '../visit/visitRepository';
 
 const PAGE_SIZE = 500;
 

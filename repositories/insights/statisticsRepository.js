@@ -1,7 +1,7 @@
-import { BRISTOL_TYPES } from '../constants/bristol';
-import { URINE_SHADES } from '../constants/urineScale';
-import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '../utils/dates';
-import { queryFirstRow } from './sql';
+import { BRISTOL_TYPES } from '../../constants/bristol';
+import { URINE_SHADES } from '../../constants/urineScale';
+import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '../../utils/dates';
+import { queryFirstRow } from '../sql';
 
 // Every `range` is an inclusive `{fromDate, toDate}` of local dates.
 

@@ -1,5 +1,5 @@
-import { fromDayNumber, toDayNumber } from '../utils/dates';
-import { queryFirstRow } from './sql';
+import { fromDayNumber, toDayNumber } from '../../utils/dates';
+import { queryFirstRow } from '../sql';
 
 /** Returns `{localDate, visitCount}` for each day in the range that has a visit. */
 export const listVisitDays = async (executor, { fromDate, toDate }) => {
@@ -19,6 +19,15 @@ export const findFirstVisitDate = async executor => {
   const row = await queryFirstRow(
     executor,
     'SELECT day_number FROM visit_days ORDER BY day_number LIMIT 1',
+  );
+  return row && fromDayNumber(row.day_number);
+};
+
+/** Returns the latest local date that has a visit, or null with no visits. */
+export const findLastVisitDate = async executor => {
+  const row = await queryFirstRow(
+    executor,
+    'SELECT day_number FROM visit_days ORDER BY day_number DESC LIMIT 1',
   );
   return row && fromDayNumber(row.day_number);
 };

@@ -1,5 +1,5 @@
-import { createId } from '../utils/ids';
-import { defineRecord } from './keyValueRecord';
+import { createId } from '../../utils/ids';
+import { defineRecord } from '../keyValueRecord';
 
 const entriesRecord = defineRecord('commandQueue', []);
 

@@ -1,4 +1,4 @@
-import { buildUpsertClause, insertRows, queryFirstRow } from './sql';
+import { buildUpsertClause, insertRows, queryFirstRow } from '../sql';
 
 const TOMBSTONE_COLUMNS = ['id', 'updated_at', 'deleted_at'];
 

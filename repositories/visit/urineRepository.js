@@ -1,4 +1,4 @@
-import { queryFirstRow } from './sql';
+import { queryFirstRow } from '../sql';
 import { toVisit } from './visitRepository';
 
 /** Returns a `Reading` for each visit with a urine colour in an inclusive range of local dates, oldest first. */

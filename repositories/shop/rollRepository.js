@@ -1,5 +1,5 @@
-import { defineRecord } from './keyValueRecord';
-import { insertRows, queryFirstRow } from './sql';
+import { defineRecord } from '../keyValueRecord';
+import { insertRows, queryFirstRow } from '../sql';
 
 /** The wallet as last computed from the roll transactions; shown at launch. */
 export const walletRecord = defineRecord('wallet', {

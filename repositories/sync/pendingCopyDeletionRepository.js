@@ -1,4 +1,4 @@
-import { PENDING_DELETION_PREFIX } from '../constants/secureStore';
+import { PENDING_DELETION_PREFIX } from '../../constants/secureStore';
 
 const ITEM_NAME = `${PENDING_DELETION_PREFIX}cloudCopies`;
 

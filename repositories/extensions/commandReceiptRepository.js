@@ -1,4 +1,4 @@
-import { queryFirstRow } from './sql';
+import { queryFirstRow } from '../sql';
 
 export const hasCommandReceipt = async (executor, commandId) =>
   (await queryFirstRow(

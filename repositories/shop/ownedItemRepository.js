@@ -1,4 +1,4 @@
-import { buildUpsertClause, insertRows } from './sql';
+import { buildUpsertClause, insertRows } from '../sql';
 
 const COLUMNS = ['item_id', 'acquired_at', 'equipped', 'updated_at'];
 

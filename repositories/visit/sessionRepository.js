@@ -1,4 +1,4 @@
-import { buildUpsertClause, insertRows } from './sql';
+import { buildUpsertClause, insertRows } from '../sql';
 
 const SESSION_COLUMNS = [
   'id',

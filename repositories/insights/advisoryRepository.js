@@ -1,4 +1,4 @@
-import { defineRecord } from './keyValueRecord';
+import { defineRecord } from '../keyValueRecord';
 
 /** The local date on which the advisory `name` was last dismissed, or null. */
 export const getDismissalRecord = name =>
