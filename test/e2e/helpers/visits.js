@@ -20,3 +20,9 @@ export const saveVisit = async page => {
 };
 
 export const getVisitRows = page => getButton(page, /^Visit at /);
+
+/** Opens the Log Visit sheet without the timer. `kindName` is a segment's label. */
+export const openLogVisit = async (page, kindName) => {
+  await pressButton(page, 'Log without timer');
+  await selectOption(page, kindName);
+};
