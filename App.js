@@ -1,16 +1,15 @@
-import { useState } from 'react';
 import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { PlatformContext } from './context/PlatformContext';
 import { AppRoot } from './navigation/AppRoot';
-import { createStore } from './store/createStore';
+import { getStore } from './store/createStore';
 import { colors } from './theme';
 
 /** `platform` holds one adapter for each device capability. */
 export const App = ({ platform }) => {
-  const [store] = useState(() => createStore(platform));
+  const store = getStore(platform);
 
   return (
     <PlatformContext value={platform}>

@@ -25,22 +25,20 @@ const useMinuteTimer = isEnabled => {
   }, [dispatch, isEnabled]);
 };
 
-const useAppStateEvents = isEnabled => {
+const useAppStateEvents = () => {
   const dispatch = useDispatch();
   const { appState } = usePlatform();
-
-  useEffect(() => {
-    if (!isEnabled) {
-      return;
-    }
-    return appState.subscribe(state => {
-      if (state === 'active') {
-        dispatch(resumeApp());
-      } else if (state === 'background') {
-        dispatch(appBackgrounded());
-      }
-    });
-  }, [appState, dispatch, isEnabled]);
+  useEffect(
+    () =>
+      appState.subscribe(state => {
+        if (state === 'active') {
+          dispatch(resumeApp());
+        } else if (state === 'background') {
+          dispatch(appBackgrounded());
+        }
+      }),
+    [appState, dispatch],
+  );
 };
 
 /** Launches the app, then keeps the store in step with the clock and app state. */
@@ -53,7 +51,7 @@ export const useAppLifecycle = () => {
     dispatch(launchApp());
   }, [dispatch]);
   useMinuteTimer(isLaunched);
-  useAppStateEvents(isLaunched);
+  useAppStateEvents();
 
   return { ...launch, retryLaunch: () => dispatch(launchApp()) };
 };
