@@ -1,4 +1,4 @@
-import { insertRollTransactions } from '../../../repositories/rollRepository';
+import { insertRollTransactions } from '../../../repositories/shop/rollRepository';
 import { seedVisits } from '../../helpers/visits';
 import { restartApp } from './app';
 
