@@ -1,11 +1,10 @@
 // Builds the release bundle of each platform, rejects development code in it and
 // compiles it to Hermes bytecode. Usage: node scripts/checkBundles.mjs [ios|android]
-import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
+import { ROOT_DIRECTORY, runCommand } from './lib/commands.mjs';
 
-const PROJECT_ROOT = path.resolve(import.meta.dirname, '..');
-const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, 'build/bundles');
+const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'build/bundles');
 const PLATFORMS = ['ios', 'android'];
 const FORBIDDEN_SOURCE_PATTERN =
   /^(dev|test)\/|(^|\/)node_modules\/react-native-web\//;
@@ -14,9 +13,6 @@ const HERMESC_PATHS = {
   linux: 'linux64-bin/hermesc',
   win32: 'win64-bin/hermesc.exe',
 };
-
-const runCommand = (command, args) =>
-  execFileSync(command, args, { cwd: PROJECT_ROOT, stdio: 'inherit' });
 
 // Like the Xcode and Gradle builds, this leaves minification to hermesc.
 const buildBundle = (platform, bundlePath, sourceMapPath) =>
@@ -35,7 +31,7 @@ const buildBundle = (platform, bundlePath, sourceMapPath) =>
 const readSourcePaths = sourceMapPath =>
   JSON.parse(readFileSync(sourceMapPath, 'utf8')).sources.map(source =>
     path
-      .relative(PROJECT_ROOT, path.resolve(PROJECT_ROOT, source))
+      .relative(ROOT_DIRECTORY, path.resolve(ROOT_DIRECTORY, source))
       .replaceAll(path.sep, '/'),
   );
 
@@ -56,7 +52,7 @@ const assertReleaseSources = (platform, sourcePaths) => {
 const compileBytecode = (bundlePath, bytecodePath) =>
   runCommand(
     path.join(
-      PROJECT_ROOT,
+      ROOT_DIRECTORY,
       'node_modules/hermes-compiler/hermesc',
       HERMESC_PATHS[process.platform],
     ),

@@ -4,8 +4,8 @@ import path from 'node:path';
 import { chromium } from '@playwright/test';
 import { createServer } from 'vite';
 import playwrightConfig from '../playwright.config.mjs';
+import { ROOT_DIRECTORY } from './lib/commands.mjs';
 
-const PROJECT_ROOT = path.resolve(import.meta.dirname, '..');
 const IOS_CATALOG = 'ios/Twoply/Images.xcassets';
 const WIDGET_CATALOG = 'ios/TwoplyWidgets/Images.xcassets';
 const ANDROID_RESOURCES = 'android/app/src/main/res';
@@ -80,7 +80,7 @@ const listWidgetImages = companionId =>
   });
 
 const writeImageSet = ({ filePath }) => {
-  const directory = path.join(PROJECT_ROOT, path.dirname(filePath));
+  const directory = path.join(ROOT_DIRECTORY, path.dirname(filePath));
   const contents = {
     images: [
       { filename: path.basename(filePath), idiom: 'universal', scale: '3x' },
@@ -99,7 +99,7 @@ const renderImage = async (page, baseUrl, { filePath, sizePx, props }) => {
   await page.setViewportSize({ width: sizePx, height: sizePx });
   await page.goto(`${baseUrl}?${query}`);
   await page.locator('svg').screenshot({
-    path: path.join(PROJECT_ROOT, filePath),
+    path: path.join(ROOT_DIRECTORY, filePath),
     // The App Store rejects an icon that has an alpha channel.
     omitBackground: props.backdrop !== 'square',
   });
@@ -107,9 +107,9 @@ const renderImage = async (page, baseUrl, { filePath, sizePx, props }) => {
 };
 
 const server = await createServer({
-  configFile: path.join(PROJECT_ROOT, 'dev/preview/vite.config.mjs'),
+  configFile: path.join(ROOT_DIRECTORY, 'dev/preview/vite.config.mjs'),
   root: path.join(import.meta.dirname, 'icons'),
-  cacheDir: path.join(PROJECT_ROOT, 'build/icons'),
+  cacheDir: path.join(ROOT_DIRECTORY, 'build/icons'),
   logLevel: 'warn',
   server: { strictPort: false },
 });
@@ -119,10 +119,10 @@ try {
   const page = await browser.newPage();
   page.on('pageerror', error => console.error(error.message));
   const { COMPANIONS } = await server.ssrLoadModule(
-    path.join(PROJECT_ROOT, 'constants/companions.js'),
+    path.join(ROOT_DIRECTORY, 'constants/companions.js'),
   );
   const { APP_ICONS } = await server.ssrLoadModule(
-    path.join(PROJECT_ROOT, 'constants/appIcons.js'),
+    path.join(ROOT_DIRECTORY, 'constants/appIcons.js'),
   );
   const iconImages = APP_ICONS.flatMap(listIconImages);
   const widgetImages = Object.keys(COMPANIONS).flatMap(listWidgetImages);

@@ -1,5 +1,5 @@
 // Static checks of ios/ and android/ that need neither Xcode nor the Android SDK.
-import { runCommand } from './projectFiles.mjs';
+import { captureOutput } from './projectFiles.mjs';
 import {
   checkAndroidResources,
   checkAssetCatalogs,
@@ -15,7 +15,7 @@ import {
 
 // These are Jest tests because they load the app's own modules.
 const checkJavaScriptContracts = () => {
-  runCommand(process.execPath, [
+  captureOutput(process.execPath, [
     'node_modules/jest/bin/jest.js',
     '--runInBand',
     'test/unit/native/',

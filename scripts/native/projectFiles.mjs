@@ -1,12 +1,12 @@
 import { spawnSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { ROOT_DIRECTORY } from '../lib/commands.mjs';
 
-export const PROJECT_ROOT = path.resolve(import.meta.dirname, '../..');
 export const PBXPROJ_PATH = 'ios/Twoply.xcodeproj/project.pbxproj';
 
 export const resolvePath = (...segments) =>
-  path.resolve(PROJECT_ROOT, ...segments);
+  path.resolve(ROOT_DIRECTORY, ...segments);
 
 export const hasFile = filePath => existsSync(resolvePath(filePath));
 
@@ -19,9 +19,9 @@ export const findCaptures = (text, pattern) =>
   [...text.matchAll(pattern)].map(match => match[1]);
 
 /** Returns stdout; throws with the command's output if it exits non-zero. */
-export const runCommand = (command, args, options) => {
+export const captureOutput = (command, args, options) => {
   const { error, status, stdout, stderr } = spawnSync(command, args, {
-    cwd: PROJECT_ROOT,
+    cwd: ROOT_DIRECTORY,
     encoding: 'utf8',
     ...options,
   });
@@ -36,6 +36,6 @@ export const runCommand = (command, args, options) => {
 
 /** Lists the files under `directory` that Git does not ignore. */
 export const listFiles = (directory, pattern) =>
-  runCommand('git', ['ls-files', '-zco', '--exclude-standard', directory])
+  captureOutput('git', ['ls-files', '-zco', '--exclude-standard', directory])
     .split('\0')
     .filter(filePath => pattern.test(filePath) && hasFile(filePath));

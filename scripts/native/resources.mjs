@@ -5,7 +5,7 @@ import {
   listFiles,
   readJson,
   readText,
-  runCommand,
+  captureOutput,
 } from './projectFiles.mjs';
 
 const ANDROID_MAIN_DIRECTORY = 'android/app/src/main';
@@ -16,7 +16,7 @@ const PARSE_XML_PROGRAM =
 
 const runPython = (program, filePath) => {
   try {
-    return runCommand('python3', ['-c', program], {
+    return captureOutput('python3', ['-c', program], {
       input: readText(filePath),
     });
   } catch (error) {

@@ -5,7 +5,7 @@ import {
   listFiles,
   readText,
   resolvePath,
-  runCommand,
+  captureOutput,
 } from './projectFiles.mjs';
 
 const SWIFT_PARSER_DIRECTORY = 'build/tools/swift-parser';
@@ -54,7 +54,7 @@ export const checkKotlinStyle = () => {
     CONDA_PREFIX: prefix,
     JAVA_HOME: path.join(prefix, 'lib/jvm'),
   };
-  runCommand(
+  captureOutput(
     path.join(prefix, 'bin/ktlint'),
     ['--relative', ...listFiles('android', /\.kt$/)],
     { env },

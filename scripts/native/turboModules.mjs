@@ -7,7 +7,7 @@ import {
   readJson,
   readText,
   resolvePath,
-  runCommand,
+  captureOutput,
 } from './projectFiles.mjs';
 
 const CODEGEN_DIRECTORY = 'build/codegen';
@@ -21,13 +21,13 @@ const runCodegen = ({ name, jsSrcsDir, android }) => {
   mkdirSync(resolvePath(CODEGEN_DIRECTORY), { recursive: true });
   for (const platform of ['ios', 'android']) {
     const schemaPath = resolvePath(CODEGEN_DIRECTORY, `${platform}.json`);
-    runCommand(process.execPath, [
+    captureOutput(process.execPath, [
       'node_modules/@react-native/codegen/lib/cli/combine/combine-js-to-schema-cli.js',
       `--platform=${platform}`,
       schemaPath,
       jsSrcsDir,
     ]);
-    runCommand(process.execPath, [
+    captureOutput(process.execPath, [
       'node_modules/react-native/scripts/generate-specs-cli.js',
       `--platform=${platform}`,
       `--schemaPath=${schemaPath}`,
