@@ -1,7 +1,7 @@
 import pytest
 from pydantic import ValidationError
 
-from twoply_server.settings import Settings
+from twoply_server.settings import DatabaseSettings, Settings
 
 
 @pytest.mark.parametrize("values", [{}, {"signing_key": "ab" * 31}, {"signing_key": "change" * 12}])
@@ -12,3 +12,9 @@ def test_missing_short_or_placeholder_signing_key_is_refused(values, monkeypatch
         Settings(_env_file=None, **values)
 
     assert "input_value" not in str(error.value)
+
+
+def test_postgres_scheme_is_normalized():
+    settings = DatabaseSettings(_env_file=None, database_url="postgres://localhost/twoply")
+
+    assert settings.database_url == "postgresql://localhost/twoply"

@@ -16,6 +16,7 @@ from sqlalchemy import (
     TypeDecorator,
     create_engine,
     event,
+    make_url,
 )
 from sqlalchemy.dialects import postgresql, sqlite
 from sqlalchemy.orm import DeclarativeBase, Session
@@ -74,16 +75,22 @@ def begin_sqlite_transaction(connection: Connection) -> None:
 
 
 def create_database_engine(database_url: str) -> Engine:
+    is_sqlite = make_url(database_url).get_backend_name() == "sqlite"
     engine = create_engine(
         database_url,
         pool_size=MAX_READ_TRANSACTIONS + MAX_WRITE_TRANSACTIONS,
-        pool_pre_ping=True,
+        pool_pre_ping=not is_sqlite,
         hide_parameters=True,
     )
-    if engine.dialect.name == "sqlite":
+    if is_sqlite:
         event.listen(engine, "connect", configure_sqlite_connection)
         event.listen(engine, "begin", begin_sqlite_transaction)
     return engine
+
+
+def get_read_only_engine(engine: Engine) -> Engine:
+    """Return a view of `engine` whose transactions do not take SQLite's write lock."""
+    return engine.execution_options(is_read_only=True)
 
 
 def is_postgresql(session: Session) -> bool:
@@ -116,7 +123,7 @@ class Database:
 
     def __init__(self, engine: Engine) -> None:
         self._write_engine = engine
-        self._read_engine = engine.execution_options(is_read_only=True)
+        self._read_engine = get_read_only_engine(engine)
         self._read_semaphore = Semaphore(MAX_READ_TRANSACTIONS)
         self._write_semaphore = Semaphore(
             1 if engine.dialect.name == "sqlite" else MAX_WRITE_TRANSACTIONS

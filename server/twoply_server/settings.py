@@ -18,6 +18,12 @@ class DatabaseSettings(BaseSettings):
 
     database_url: str = f"sqlite:///{SERVER_DIRECTORY / 'twoply.sqlite3'}"
 
+    @field_validator("database_url")
+    @classmethod
+    def normalize_database_url(cls, database_url: str) -> str:
+        """Accept the postgres:// scheme, which hosting providers issue and SQLAlchemy rejects."""
+        return re.sub(r"^postgres://", "postgresql://", database_url)
+
 
 class Settings(DatabaseSettings):
     """Server configuration, read from environment variables and then from server/.env."""

@@ -31,7 +31,7 @@ def test_list_shows_the_report_once_even_after_a_block(user, friend, note_id):
 
 @pytest.mark.parametrize(
     ("resolution", "expected_note_count", "expected_author_outcome"),
-    [("dismiss", 1, "ok"), ("delete-note", 0, "ok"), ("delete-author", 0, "invalid_token")],
+    [("dismiss", 1, "ok"), ("delete-note", 0, "ok"), ("ban-author", 0, "invalid_token")],
 )
 def test_resolve_applies_the_resolution(
     user, friend, note_id, resolution, expected_note_count, expected_author_outcome
@@ -41,6 +41,14 @@ def test_resolve_applies_the_resolution(
     assert len(user.get_json("/notes")) == expected_note_count
     assert get_outcome(friend.request("GET", "/profile")) == expected_author_outcome
     assert run_command("list").output == "There are no unresolved reports.\n"
+
+
+def test_a_banned_id_cannot_register_again(client, user, friend, note_id):
+    run_command("resolve", note_id, "ban-author")
+
+    assert get_outcome(client.post("/auth/token", json=friend.credentials)) == "invalid_credentials"
+    assert get_outcome(user.enter_code(friend.invite_code)) == "invite_code_not_found"
+    assert user.get_json("/friends") == []
 
 
 def test_resolve_rejects_an_unknown_note(settings):

@@ -5,9 +5,11 @@ import pytest
 from sqlalchemy import select
 from typer.testing import CliRunner
 
+from tests.helpers import get_outcome
 from twoply_server.cli import cli
 from twoply_server.toilets import importer
 from twoply_server.toilets.models import Toilet
+from twoply_server.toilets.osm.batch import ImportBatch
 
 TIMEOUT_REMARK = "runtime error: Query timed out"
 
@@ -155,14 +157,32 @@ def test_a_bad_file_leaves_the_data_unchanged(run_import, engine, content, expec
     assert read_rows(engine) == expected_rows
 
 
-def test_a_failed_write_is_rolled_back(run_import, engine, monkeypatch):
-    def raise_error(_session):
+def test_a_failed_write_removes_no_toilet(run_import, engine, monkeypatch):
+    def raise_error(_session, _places):
         raise OSError("disk full")
 
-    monkeypatch.setattr(importer, "refresh_starter_list", raise_error)
+    run_import(encode_overpass(build_node(1)))
+    monkeypatch.setattr(importer, "upsert_places", raise_error)
 
-    assert run_import(encode_overpass(build_node(1))).exit_code == 1
-    assert read_rows(engine) == {}
+    assert run_import(encode_overpass(build_node(2)), options=["--replace"]).exit_code == 1
+    assert list(read_imported_names(engine)) == ["node/1"]
+
+
+def test_the_server_accepts_writes_during_an_import(engine, user, tmp_path, monkeypatch):
+    path = tmp_path / "extract"
+    path.write_bytes(encode_overpass(*map(build_node, range(3))))
+    batch = ImportBatch()
+    batch.add_extract(path)
+    monkeypatch.setattr(importer, "CHUNK_SIZE", 2)
+    outcomes = []
+
+    def send_presence(_row_count):
+        outcomes.append(get_outcome(user.request("POST", "/presence", {"state": "sitting"})))
+
+    importer.import_batch(engine, batch, replace=False, on_progress=send_presence)
+
+    assert outcomes == ["ok", "ok"]
+    assert len(read_imported_names(engine)) == 3
 
 
 def test_an_incomplete_overpass_result_is_imported_with_a_warning(run_import, engine):

@@ -9,6 +9,7 @@ from twoply_server.database import build_insert
 from twoply_server.errors import DomainError, ErrorCode
 from twoply_server.profiles.invite_codes import generate_invite_code
 from twoply_server.profiles.models import Profile
+from twoply_server.profiles.service import delete_profile
 from twoply_server.rate_limits.service import RateLimit
 
 
@@ -45,3 +46,13 @@ def authenticate_profile(
     if not hmac.compare_digest(profile.secret_hash, secret_hash):
         raise DomainError(ErrorCode.INVALID_CREDENTIALS)
     return profile
+
+
+def ban_profile(session: Session, anonymous_id: UUID) -> None:
+    """Replace a profile with an empty one that no secret unlocks.
+
+    After a plain deletion the app would register the same id again, without the blocks on it.
+    """
+    delete_profile(session, anonymous_id)
+    while not insert_profile(session, anonymous_id, secrets.token_bytes(32)):
+        continue  # The random invite code was taken.

@@ -3,7 +3,8 @@ from uuid import UUID
 
 import typer
 
-from twoply_server.command_session import open_command_session
+from twoply_server.command_database import open_command_engine
+from twoply_server.database import begin_transaction
 from twoply_server.reports import service
 from twoply_server.reports.models import Report
 
@@ -13,7 +14,7 @@ commands = typer.Typer(no_args_is_help=True, help="Moderate reported wall notes.
 @commands.command("list")
 def list_reports(limit: Annotated[int, typer.Option(min=1, max=10_000)] = 100) -> None:
     """Print the unresolved reports, oldest first, with tab-separated columns."""
-    with open_command_session() as session:
+    with open_command_engine() as engine, begin_transaction(engine) as session:
         reports = service.list_reports(session, limit)
     if not reports:
         typer.echo("There are no unresolved reports.")
@@ -27,7 +28,7 @@ def list_reports(limit: Annotated[int, typer.Option(min=1, max=10_000)] = 100) -
 @commands.command("resolve")
 def resolve_report(note_id: UUID, resolution: service.Resolution) -> None:
     """Apply RESOLUTION to the report of NOTE_ID, and delete the report."""
-    with open_command_session() as session:
+    with open_command_engine() as engine, begin_transaction(engine) as session:
         report = session.get(Report, note_id)
         if report is None:
             raise typer.BadParameter(f"{note_id} has no unresolved report.", param_hint="NOTE_ID")

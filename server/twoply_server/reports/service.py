@@ -4,19 +4,20 @@ from enum import StrEnum
 from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
+from twoply_server.auth.service import ban_profile
 from twoply_server.clock import get_current_time
 from twoply_server.database import build_insert
 from twoply_server.errors import DomainError, ErrorCode
 from twoply_server.notes.models import Note
 from twoply_server.profiles.models import Profile
-from twoply_server.profiles.service import delete_profile, lock_profiles
+from twoply_server.profiles.service import lock_profiles
 from twoply_server.reports.models import Report
 
 
 class Resolution(StrEnum):
     DISMISS = "dismiss"
     DELETE_NOTE = "delete-note"
-    DELETE_AUTHOR = "delete-author"
+    BAN_AUTHOR = "ban-author"
 
 
 def create_report(session: Session, reporter: Profile, note: Note) -> None:
@@ -39,8 +40,8 @@ def list_reports(session: Session, limit: int) -> Sequence[Report]:
 
 
 def resolve_report(session: Session, report: Report, resolution: Resolution) -> None:
-    if resolution is Resolution.DELETE_AUTHOR:
-        delete_profile(session, report.author_id)
+    if resolution is Resolution.BAN_AUTHOR:
+        ban_profile(session, report.author_id)
     elif resolution is Resolution.DELETE_NOTE:
         session.execute(delete(Note).where(Note.id == report.note_id))
     session.execute(delete(Report).where(Report.note_id == report.note_id))

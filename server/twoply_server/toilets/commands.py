@@ -2,20 +2,12 @@ from pathlib import Path
 from typing import Annotated
 
 import typer
-from sqlalchemy import inspect
 from tqdm import tqdm
 
-from twoply_server.database import create_database_engine
-from twoply_server.settings import DatabaseSettings
+from twoply_server.command_database import open_command_engine
 from twoply_server.toilets.importer import ImportResult, import_batch
-from twoply_server.toilets.models import Toilet
 from twoply_server.toilets.osm.batch import ImportBatch
 from twoply_server.toilets.osm.extract import ExtractError
-
-
-def report_failure(message: str) -> typer.Exit:
-    typer.echo(f"Error: {message}\nNothing was imported.", err=True)
-    return typer.Exit(1)
 
 
 def read_batch(paths: list[Path], *, requires_complete_extracts: bool) -> ImportBatch:
@@ -53,16 +45,13 @@ def import_toilets(
         bool, typer.Option("--replace", help="Also remove toilets that are in none of the files.")
     ] = False,
 ) -> None:
-    """Import public toilets from OpenStreetMap extracts, all or nothing."""
-    engine = create_database_engine(DatabaseSettings().database_url)
-    try:
-        if not inspect(engine).has_table(Toilet.__tablename__):
-            raise report_failure("the database is not migrated. Run `alembic upgrade head`.")
-        batch = read_batch(paths, requires_complete_extracts=replace)
+    """Import public toilets from OpenStreetMap extracts. A bad file changes nothing."""
+    with open_command_engine() as engine:
+        try:
+            batch = read_batch(paths, requires_complete_extracts=replace)
+        except ExtractError as error:
+            typer.echo(f"Error: {error}\nNothing was imported.", err=True)
+            raise typer.Exit(1) from error
         with tqdm(total=len(batch.places), desc="Writing", unit=" toilets") as progress_bar:
             result = import_batch(engine, batch, replace=replace, on_progress=progress_bar.update)
-    except ExtractError as error:
-        raise report_failure(str(error)) from error
-    finally:
-        engine.dispose()
     print_summary(batch, result)

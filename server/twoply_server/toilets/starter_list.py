@@ -6,7 +6,7 @@ from pathlib import Path
 from sqlalchemy import Engine, select
 from sqlalchemy.orm import Session
 
-from twoply_server.database import begin_transaction
+from twoply_server.database import begin_transaction, get_read_only_engine
 from twoply_server.toilets.geometry import Position
 from twoply_server.toilets.models import Toilet
 from twoply_server.toilets.place import Place
@@ -45,8 +45,7 @@ def refresh_starter_list(session: Session) -> int:
 
 def load_starter_list(engine: Engine) -> None:
     """Fill an empty table. Safe when several workers start at once."""
-    # A read-only check, so that a worker can start while an import holds SQLite's write lock.
-    with begin_transaction(engine.execution_options(is_read_only=True)) as session:
+    with begin_transaction(get_read_only_engine(engine)) as session:
         is_empty = session.scalar(select(Toilet.id).limit(1)) is None
     if is_empty:
         with begin_transaction(engine) as session:

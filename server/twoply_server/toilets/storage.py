@@ -1,5 +1,5 @@
-from collections.abc import Callable, Iterable, Iterator, Sequence
-from typing import Any, TypeVar
+from collections.abc import Iterable, Sequence
+from typing import Any
 
 from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
@@ -8,14 +8,6 @@ from twoply_server.database import build_insert
 from twoply_server.toilets.geometry import get_latitude_band, to_unit_vector
 from twoply_server.toilets.models import Toilet
 from twoply_server.toilets.place import Place
-
-CHUNK_SIZE = 5_000
-
-Item = TypeVar("Item")
-
-
-def split_into_chunks(items: Sequence[Item]) -> Iterator[Sequence[Item]]:
-    return (items[start : start + CHUNK_SIZE] for start in range(0, len(items), CHUNK_SIZE))
 
 
 def to_row(place: Place) -> dict[str, Any]:
@@ -36,29 +28,20 @@ def to_row(place: Place) -> dict[str, Any]:
     }
 
 
-def upsert_places(
-    session: Session, places: Iterable[Place], on_progress: Callable[[int], object] | None = None
-) -> None:
-    """Insert or overwrite `places` by id. `on_progress` receives the size of each chunk."""
+def upsert_places(session: Session, places: Sequence[Place]) -> None:
+    """Insert or overwrite `places` by id."""
+    if not places:
+        return
     insert = build_insert(session, Toilet)
     statement = insert.on_conflict_do_update(
         index_elements=["id"],
         set_={column.name: column for column in insert.excluded if column.name != "id"},
     )
-    # Index order keeps neighbouring toilets on the same pages, so a search reads few of them.
-    ordered_places = sorted(
-        places,
-        key=lambda place: (get_latitude_band(place.position.latitude), place.position.longitude),
-    )
-    for chunk in split_into_chunks(ordered_places):
-        session.connection().execute(statement, [to_row(place) for place in chunk])
-        if on_progress:
-            on_progress(len(chunk))
+    session.connection().execute(statement, [to_row(place) for place in places])
 
 
 def delete_places(session: Session, place_ids: Iterable[str]) -> None:
-    for chunk in split_into_chunks(sorted(place_ids)):
-        session.execute(delete(Toilet).where(Toilet.id.in_(chunk)))
+    session.execute(delete(Toilet).where(Toilet.id.in_(list(place_ids))))
 
 
 def get_imported_ids(session: Session) -> set[str]:
