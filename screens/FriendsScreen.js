@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useSelector } from 'react-redux';
 import { TabScreen } from '../components/layout/TabScreen';
 import { ConnectionNotice } from '../components/social/ConnectionNotice';
@@ -11,15 +12,16 @@ import { selectProfile } from '../store/social/socialSelectors';
 
 export const FriendsScreen = () => {
   const profile = useSelector(selectProfile);
+  const listRef = useRef(null);
   useSocialRefresh();
 
   return (
     <TabScreen title="Friends" subtitle="Swap notes and rolls">
       {profile ? (
-        <FriendList>
+        <FriendList ref={listRef}>
           <ConnectionNotice />
           <InviteCard profile={profile} />
-          <AddFriendForm />
+          <AddFriendForm listRef={listRef} />
           <OutboxList />
         </FriendList>
       ) : (

@@ -1,31 +1,25 @@
 import { AppIconSection } from '../components/appIcon/AppIconSection';
-import { DataSection } from '../components/backup/DataSection';
 import { ScrollContent } from '../components/common/ScrollContent';
 import { IslandSkinSection } from '../components/extensions/IslandSkinSection';
 import { HealthSection } from '../components/health/HealthSection';
 import { StackScreen } from '../components/layout/StackScreen';
-import { MembershipSection } from '../components/membership/MembershipSection';
+import { MembershipBanner } from '../components/membership/MembershipBanner';
 import { RemindersSection } from '../components/reminders/RemindersSection';
-import { SecuritySection } from '../components/security/SecuritySection';
 import { AboutSection } from '../components/settings/AboutSection';
-import { PreferencesSection } from '../components/settings/PreferencesSection';
+import { DataSection } from '../components/settings/DataSection';
+import { PrivacySection } from '../components/settings/PrivacySection';
 import { ResetSection } from '../components/settings/ResetSection';
-import { SocialSection } from '../components/social/SocialSection';
-import { SyncSection } from '../components/sync/SyncSection';
 
 export const SettingsScreen = () => (
   <StackScreen title="Settings">
     <ScrollContent>
-      <MembershipSection />
+      <MembershipBanner />
       <RemindersSection />
-      <PreferencesSection />
+      <PrivacySection />
       <HealthSection />
+      <DataSection />
       <AppIconSection />
       <IslandSkinSection />
-      <SocialSection />
-      <SecuritySection />
-      <SyncSection />
-      <DataSection />
       <AboutSection />
       <ResetSection />
     </ScrollContent>

@@ -6,7 +6,7 @@ import { ToiletMap } from '../components/toilets/ToiletMap';
 import { usePlatform } from '../context/PlatformContext';
 import { useMapRegion } from '../hooks/toilets/useMapRegion';
 import { useResultAge } from '../hooks/toilets/useResultAge';
-import { useToiletLinks } from '../hooks/toilets/useToiletLinks';
+import { useOpenDirections } from '../hooks/toilets/useOpenDirections';
 import { useToiletList } from '../hooks/toilets/useToiletList';
 import { useToiletSearch } from '../hooks/toilets/useToiletSearch';
 import { getSearchSummary } from '../services/toilets/toiletText';
@@ -17,7 +17,7 @@ export const ToiletsNearbyScreen = () => {
   const list = useToiletList(toiletSearch);
   const map = useMapRegion(toiletSearch);
   const ageText = useResultAge(toiletSearch.result);
-  const { openDirections } = useToiletLinks();
+  const openDirections = useOpenDirections();
   const [selectedId, setSelectedId] = useState(null);
 
   const showOnMap = ({ id, lat, lon }) => {

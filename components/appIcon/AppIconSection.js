@@ -1,12 +1,15 @@
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { APP_ICONS } from '../../constants/appIcons';
-import { useAppIcon } from '../../hooks/appIcon/useAppIcon';
+import { useMemberSetting } from '../../hooks/membership/useMemberSetting';
+import { selectActiveAppIcon } from '../../store/appIcon/appIconSelectors';
 import { spacing } from '../../theme';
 import { SettingsSection } from '../settings/SettingsSection';
 import { AppIconOption } from './AppIconOption';
 
 export const AppIconSection = () => {
-  const { activeIcon, isMember, isIconLocked, selectIcon } = useAppIcon();
+  const activeIcon = useSelector(selectActiveAppIcon);
+  const { isMember, isOptionLocked, selectOption } = useMemberSetting('iconId');
 
   return (
     <SettingsSection
@@ -23,8 +26,8 @@ export const AppIconSection = () => {
             key={icon.id}
             icon={icon}
             isSelected={icon === activeIcon}
-            isLocked={isIconLocked(icon)}
-            onPress={() => selectIcon(icon)}
+            isLocked={isOptionLocked(icon)}
+            onPress={() => selectOption(icon)}
           />
         ))}
       </View>

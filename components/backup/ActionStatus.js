@@ -1,5 +1,5 @@
 import { FieldError } from '../common/FieldError';
-import { ProgressBar } from './ProgressBar';
+import { ProgressBar } from '../common/ProgressBar';
 
 /** The progress or the error of a `useProgressAction`. */
 export const ActionStatus = ({ label, action: { progress, error } }) => (

@@ -22,16 +22,16 @@ const PromptOverlay = ({ visit }) => {
   const dispatch = useDispatch();
   const { formatDay, formatStartTime } = useFormatters();
   const title = `Add ${getSymptom(visit)} to Health?`;
-  const add = useAsyncAction(
+  const addAction = useAsyncAction(
     () => dispatch(confirmPrompt(visit)),
     'It couldn’t be added to Health. Your visit is saved. Try again.',
   );
-  const disable = useAsyncAction(
+  const disableAction = useAsyncAction(
     () => dispatch(disablePrompts()),
     'That setting couldn’t be saved. Try again.',
   );
-  const cancel = () => {
-    if (!add.isBusy) {
+  const closePrompt = () => {
+    if (!addAction.isBusy) {
       dispatch(promptClosed(visit.id));
     }
   };
@@ -40,9 +40,10 @@ const PromptOverlay = ({ visit }) => {
   return (
     <View
       role="dialog"
+      accessibilityViewIsModal
       aria-modal
       aria-label={title}
-      onAccessibilityEscape={cancel}
+      onAccessibilityEscape={closePrompt}
       style={StyleSheet.absoluteFill}
     >
       <DialogPanel
@@ -55,19 +56,19 @@ const PromptOverlay = ({ visit }) => {
             visit.localDate,
           )}, ${formatStartTime(visit)}`}
         </AppText>
-        <FieldError message={add.error ?? disable.error} />
-        <Button title="Add" isBusy={add.isBusy} onPress={add.run} />
+        <FieldError message={addAction.error ?? disableAction.error} />
+        <Button title="Add" isBusy={addAction.isBusy} onPress={addAction.run} />
         <Button
           title="Cancel"
           variant="secondary"
-          disabled={add.isBusy}
-          onPress={cancel}
+          disabled={addAction.isBusy}
+          onPress={closePrompt}
         />
         <TextButton
           title="Don’t ask again"
           color="textMuted"
-          disabled={add.isBusy}
-          onPress={disable.run}
+          disabled={addAction.isBusy}
+          onPress={disableAction.run}
         />
       </DialogPanel>
     </View>

@@ -1,4 +1,8 @@
 import { Platform, StyleSheet, View } from 'react-native';
+import {
+  FREE_NOTES_PER_DAY,
+  MEMBER_NOTES_PER_DAY,
+} from '../../constants/social';
 import { colors, radii, spacing } from '../../theme';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
@@ -23,7 +27,7 @@ const BENEFITS = [
   {
     icon: 'note-text',
     title: 'Twice the notes',
-    description: 'Six a day for your friends, not three',
+    description: `${MEMBER_NOTES_PER_DAY} a day for your friends, not ${FREE_NOTES_PER_DAY}`,
   },
 ];
 
@@ -36,7 +40,7 @@ const IOS_STYLE_BENEFIT = {
 const ANDROID_STYLE_BENEFIT = {
   icon: 'palette',
   title: 'App icons',
-  description: 'Three more companions for your home screen',
+  description: 'More companions for your home screen',
 };
 
 const listBenefits = () => [

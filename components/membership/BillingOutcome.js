@@ -6,7 +6,7 @@ const STATUS_NOTICES = {
     icon: 'clock-outline',
     title: 'Waiting for approval',
     message:
-      'Your membership starts as soon as the store confirms the payment. You can leave this screen.',
+      'Your plan starts as soon as the store confirms the payment. You can leave this screen.',
   },
   none: {
     title: 'Nothing to restore',

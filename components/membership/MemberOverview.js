@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useEquippedItems } from '../../hooks/shop/useEquippedItems';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { spacing } from '../../theme';
@@ -10,6 +10,7 @@ import { ScrollContent } from '../common/ScrollContent';
 import { BenefitList } from './BenefitList';
 import { BillingOutcome } from './BillingOutcome';
 import { MembershipLinks } from './MembershipLinks';
+import { PlanSwitch } from './PlanSwitch';
 
 /** What a member sees. `isNewMember` welcomes one who joined on this screen. */
 export const MemberOverview = ({ billing, statusText, isNewMember }) => {
@@ -47,6 +48,10 @@ export const MemberOverview = ({ billing, statusText, isNewMember }) => {
       <BillingOutcome
         error={billing.name === 'manage' ? billing.error : null}
       />
+      {/* Google Play's subscription page cannot switch between products. */}
+      {Platform.OS === 'android' && !isNewMember && (
+        <PlanSwitch billing={billing} />
+      )}
       <BenefitList />
       <MembershipLinks />
     </ScrollContent>

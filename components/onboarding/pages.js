@@ -3,13 +3,17 @@ import { DISCLAIMER_INTRO, SEE_DOCTOR_FACT } from '../../constants/disclaimer';
 import { PRIVACY_INTRO, PRIVACY_SUMMARY } from '../../constants/privacy';
 import { spacing } from '../../theme';
 import { RoomScene } from '../art/rooms/RoomScene';
+import { HealthSwitch } from '../health/HealthSwitch';
+import { NotificationsSwitch } from '../reminders/NotificationsSwitch';
 import { FactList } from '../settings/FactList';
 import { PageIntro } from '../settings/PageIntro';
 import { SettingsSection } from '../settings/SettingsSection';
-import { OnboardingSwitches } from './OnboardingSwitches';
+import { PendingDeletionNotice } from '../sync/PendingDeletionNotice';
+import { SyncSwitch } from '../sync/SyncSwitch';
 
 const WelcomePage = ({ isCurrent }) => (
   <>
+    <PendingDeletionNotice />
     <RoomScene
       speech="Hello! I’m Ply"
       isAnimated={isCurrent}
@@ -37,7 +41,9 @@ const DisclaimerPage = () => (
       title="Optional extras"
       footnote="You can change these in Settings."
     >
-      <OnboardingSwitches />
+      <NotificationsSwitch />
+      <HealthSwitch />
+      <SyncSwitch />
     </SettingsSection>
   </>
 );

@@ -1,10 +1,8 @@
 import { useSelector } from 'react-redux';
-import { usePlatform } from '../../context/PlatformContext';
 import { selectReminderStatus } from '../../store/reminders/remindersSlice';
 import { SystemSettingsNotice } from './SystemSettingsNotice';
 
 export const PermissionNotice = () => {
-  const { linking } = usePlatform();
   const { isPermissionDenied } = useSelector(selectReminderStatus);
 
   return (
@@ -15,7 +13,6 @@ export const PermissionNotice = () => {
         title="Notifications are off"
         message="Reminders stay off until you allow notifications for Twoply in your phone’s settings."
         buttonTitle="Open phone settings"
-        onOpen={linking.openSystemSettings}
       />
     )
   );

@@ -1,5 +1,7 @@
 import { useSettings } from '../../hooks/useSettings';
+import { TimerNotificationRow } from '../extensions/TimerNotificationRow';
 import { SettingsSection } from '../settings/SettingsSection';
+import { HydrationTipsSwitch } from '../urine/HydrationTipsSwitch';
 import { LongSitStepper } from './LongSitStepper';
 import { PermissionNotice } from './PermissionNotice';
 import { ReminderSwitch } from './ReminderSwitch';
@@ -11,7 +13,7 @@ export const RemindersSection = () => {
 
   return (
     <SettingsSection
-      title="Reminders"
+      title="Reminders and tips"
       footnote="Reminders are discreet: they never say what you track."
     >
       <ReminderSwitch
@@ -30,6 +32,8 @@ export const RemindersSection = () => {
       {remindLongSit && <LongSitStepper />}
       <PermissionNotice />
       <SchedulingNotice />
+      <TimerNotificationRow />
+      <HydrationTipsSwitch icon="water-outline" />
     </SettingsSection>
   );
 };

@@ -36,7 +36,7 @@ export const SchedulingNotice = () => {
         title="Reminders may arrive late"
         message="Allow “Alarms and reminders” for Twoply to get them on time."
         buttonTitle="Allow alarms"
-        onOpen={notifications.openExactAlarmSettings}
+        openPage={notifications.openExactAlarmSettings}
       />
     )
   );

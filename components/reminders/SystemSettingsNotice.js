@@ -1,25 +1,20 @@
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { FieldError } from '../common/FieldError';
+import { useExternalLinks } from '../../hooks/useExternalLinks';
 import { Notice } from '../common/Notice';
 import { TextButton } from '../common/TextButton';
 
-/** A notice whose button opens a page of the system settings with `onOpen`. */
+/** A notice whose button opens the system settings, with `openPage` if given. */
 export const SystemSettingsNotice = ({
   buttonTitle,
-  onOpen,
+  openPage,
   ...noticeProps
 }) => {
-  const { run, error } = useAsyncAction(
-    () => onOpen(),
-    'That didn’t open. Find Twoply in your phone’s Settings app.',
-  );
-
+  const { openSystemSettings } = useExternalLinks();
   return (
-    <>
-      <Notice {...noticeProps}>
-        <TextButton title={buttonTitle} onPress={run} />
-      </Notice>
-      <FieldError message={error} />
-    </>
+    <Notice {...noticeProps}>
+      <TextButton
+        title={buttonTitle}
+        onPress={() => openSystemSettings(openPage)}
+      />
+    </Notice>
   );
 };

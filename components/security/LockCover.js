@@ -4,9 +4,9 @@ import { selectIsLocked } from '../../store/security/lockSlice';
 import { LockPanel } from './LockPanel';
 
 /**
- * Covers its siblings while the app is locked. On iOS, the panel's `aria-modal`
- * keeps VoiceOver and keyboard focus out of them. Android ignores that property,
- * so there a modal window takes the focus and the back button.
+ * Covers its siblings while the app is locked. On iOS, the panel's
+ * `accessibilityViewIsModal` keeps VoiceOver out of them; a native `View` ignores
+ * `aria-modal`. On Android a modal window takes the focus and the back button.
  */
 export const LockCover = () =>
   useSelector(selectIsLocked) && (

@@ -27,6 +27,7 @@ export const LockPanel = () => {
 
   return (
     <View
+      accessibilityViewIsModal
       aria-modal
       role="dialog"
       aria-label="Twoply is locked"

@@ -30,7 +30,7 @@ export const ResetSection = () => {
   };
 
   return (
-    <SettingsSection title="Start again">
+    <SettingsSection>
       <LinkRow
         icon="delete-outline"
         color="danger"

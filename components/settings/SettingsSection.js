@@ -3,12 +3,14 @@ import { spacing } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 
-/** A titled card of rows. `footnote` is shown under the card. */
+/** A card of rows, under an optional `title`. `footnote` is shown under the card. */
 export const SettingsSection = ({ title, footnote, children }) => (
   <View style={styles.section}>
-    <AppText variant="label" role="heading">
-      {title}
-    </AppText>
+    {title ? (
+      <AppText variant="label" role="heading">
+        {title}
+      </AppText>
+    ) : null}
     <Card style={styles.card}>{children}</Card>
     {footnote ? (
       <AppText variant="caption" color="textMuted">

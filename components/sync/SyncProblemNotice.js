@@ -10,32 +10,34 @@ import { TextButton } from '../common/TextButton';
 export const SyncProblemNotice = ({ problem }) => {
   const dispatch = useDispatch();
   const { runningCount } = useSelector(selectSyncStatus);
-  const turnOff = useAsyncAction(
+  const turnOffAction = useAsyncAction(
     () => dispatch(turnOffSync()),
     'That setting couldn’t be saved. Try again.',
   );
   const { isTransient, icon, title, message, relinkTitle } = problem;
 
   return (
-    <Notice
-      tone={isTransient ? 'info' : 'warning'}
-      icon={icon}
-      title={title}
-      message={message}
-    >
-      {!isTransient && (
-        <>
-          {relinkTitle && (
-            <TextButton
-              title={relinkTitle}
-              disabled={runningCount > 0}
-              onPress={() => dispatch(runSync({ shouldRelink: true }))}
-            />
-          )}
-          <TextButton title="Turn off sync" onPress={turnOff.run} />
-          <FieldError message={turnOff.error} />
-        </>
-      )}
-    </Notice>
+    <>
+      <Notice
+        tone={isTransient ? 'info' : 'warning'}
+        icon={icon}
+        title={title}
+        message={message}
+      >
+        {!isTransient && (
+          <>
+            {relinkTitle && (
+              <TextButton
+                title={relinkTitle}
+                disabled={runningCount > 0}
+                onPress={() => dispatch(runSync({ shouldRelink: true }))}
+              />
+            )}
+            <TextButton title="Turn off sync" onPress={turnOffAction.run} />
+          </>
+        )}
+      </Notice>
+      <FieldError message={turnOffAction.error} />
+    </>
   );
 };

@@ -20,8 +20,8 @@ const FAILURE_WORDING = {
     message: 'Connect to the internet to search.',
   },
   failed: {
-    title: 'Toilets could not be loaded',
-    message: 'The service did not answer properly. Try again in a moment.',
+    title: 'Toilets couldn’t be loaded',
+    message: 'The service didn’t answer properly. Try again in a moment.',
   },
 };
 
@@ -33,7 +33,7 @@ export const EmptyToiletList = ({ toiletSearch, onClearFilters }) => {
   if (result?.toilets.length > 0) {
     return (
       <StateMessage
-        title="None known to match"
+        title="No known matches"
         message="Many toilets have no details recorded, so one of the others may still suit you."
       >
         <Button title="Show all" variant="secondary" onPress={onClearFilters} />
@@ -67,7 +67,7 @@ export const EmptyToiletList = ({ toiletSearch, onClearFilters }) => {
     <StateMessage
       art={<Illustration name="map" />}
       title={`None found within ${formatDistance(search.area.radius)}`}
-      message="Stations and libraries often have one that is not on our map."
+      message="Stations and libraries often have one that isn’t on our map."
     >
       {widerArea && (
         <Button

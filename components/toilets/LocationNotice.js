@@ -1,5 +1,5 @@
 import { usePlatform } from '../../context/PlatformContext';
-import { useToiletLinks } from '../../hooks/toilets/useToiletLinks';
+import { useExternalLinks } from '../../hooks/useExternalLinks';
 import { Notice } from '../common/Notice';
 import { TextButton } from '../common/TextButton';
 
@@ -14,15 +14,15 @@ const WORDING = {
     message: 'Turn it on so that Twoply can find toilets near you.',
   },
   unavailable: {
-    title: 'Your location was not found',
+    title: 'Your location wasn’t found',
     message: 'This can happen indoors or underground.',
   },
 };
 
 /** Explains a failed location `status`, and renders nothing for any other. */
 export const LocationNotice = ({ status, onRetry }) => {
-  const { MapView } = usePlatform();
-  const { openAppSettings, openLocationSettings } = useToiletLinks();
+  const { location, MapView } = usePlatform();
+  const { openSystemSettings } = useExternalLinks();
   if (!WORDING[status]) {
     return null;
   }
@@ -47,7 +47,11 @@ export const LocationNotice = ({ status, onRetry }) => {
       ) : (
         <TextButton
           title="Open Settings"
-          onPress={status === 'denied' ? openAppSettings : openLocationSettings}
+          onPress={() =>
+            status === 'denied'
+              ? openSystemSettings()
+              : openSystemSettings(location.openServiceSettings)
+          }
         />
       )}
     </Notice>

@@ -11,7 +11,7 @@ import { ToiletRow } from './ToiletRow';
 
 const FAILURE_TITLES = {
   offline: 'Offline',
-  failed: 'Toilets could not be updated',
+  failed: 'Toilets couldn’t be updated',
 };
 
 /** `toiletSearch` comes from `useToiletSearch`, and `list` from `useToiletList`. */

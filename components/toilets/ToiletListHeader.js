@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { useToiletLinks } from '../../hooks/toilets/useToiletLinks';
+import { OSM_COPYRIGHT_URL } from '../../constants/toilets';
+import { useExternalLinks } from '../../hooks/useExternalLinks';
 import { TOILET_FILTERS } from '../../services/toilets/toiletList';
 import { spacing } from '../../theme';
 import { AppText } from '../common/AppText';
@@ -8,7 +9,7 @@ import { Touchable } from '../common/Touchable';
 
 /** The filters and the data credit. */
 export const ToiletListHeader = ({ filterNames, onToggleFilter }) => {
-  const { openCredit } = useToiletLinks();
+  const { openUrl } = useExternalLinks();
 
   return (
     <View style={styles.row}>
@@ -25,7 +26,7 @@ export const ToiletListHeader = ({ filterNames, onToggleFilter }) => {
       <Touchable
         role="link"
         label="© OpenStreetMap contributors"
-        onPress={openCredit}
+        onPress={() => openUrl(OSM_COPYRIGHT_URL)}
         style={styles.credit}
       >
         <AppText variant="micro" color="textMuted" align="right">

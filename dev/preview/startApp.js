@@ -25,8 +25,7 @@ const clearBrowserStorage = async () => {
   await (await openDatabaseFile()).deleteFile();
 };
 
-const preparePlatform = async () => {
-  const scenario = readScenario();
+const preparePlatform = async scenario => {
   if (!scenario) {
     return createPreviewPlatform();
   }
@@ -43,12 +42,17 @@ const preparePlatform = async () => {
 export const startApp = async root => {
   root.render(<p className="launch-message">Loading…</p>);
   try {
-    const [platform] = await Promise.all([preparePlatform(), loadFonts()]);
+    const scenario = readScenario();
+    const [platform] = await Promise.all([
+      preparePlatform(scenario),
+      loadFonts(),
+    ]);
     window.twoply = { platform };
     root.render(<App platform={platform} />);
     window.parent.dispatchEvent(
       new CustomEvent('twoply:launch', { detail: window }),
     );
+    scenario?.onLaunch?.(platform).catch(console.error);
   } catch (error) {
     console.error(error);
     root.render(<p className="launch-message">{error.message}</p>);

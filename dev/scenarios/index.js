@@ -1,6 +1,8 @@
 import { migrateDatabase } from '../../repositories/migrations';
+import { saveBackupStatus } from '../../services/backup/backupStatus';
 import { saveSettings } from '../../services/settingsService';
 import { grantMembership } from '../../test/helpers/membership';
+import { getLocalDate } from '../../utils/dates';
 import { seedHistory } from './seedHistory';
 import { seedPurchases } from './seedPurchases';
 
@@ -40,12 +42,19 @@ const MEMBER_PURCHASES = {
   equippedIds: ['royal', 'hotel', 'goldenPlunger'],
 };
 
+/** `onLaunch(platform)` runs once the seeded app has been rendered. */
 export const SCENARIOS = {
   empty: { label: 'Empty' },
   demo: {
     label: 'Three months',
     history: DEMO_HISTORY,
     purchases: DEMO_PURCHASES,
+  },
+  friends: {
+    label: 'With a friend',
+    history: DEMO_HISTORY,
+    purchases: DEMO_PURCHASES,
+    onLaunch: ({ demoFriend }) => demoFriend.greetUser(),
   },
   member: {
     label: 'Member',
@@ -65,6 +74,9 @@ export const seedScenario = async (
   saveSettings(platform, { onboardingDone: true });
   if (history) {
     await seedHistory(platform, history);
+    saveBackupStatus(platform, {
+      lastBackupDate: getLocalDate(platform.locale),
+    });
   }
   if (isMember) {
     grantMembership(platform);

@@ -13,6 +13,8 @@ const NOTE_TEXTS = [
   'Love what you’ve done with the place',
 ];
 
+const POLL_INTERVAL_MS = 200;
+
 const identityRecord = defineRecord('dev.demoFriend', null);
 
 /**
@@ -46,20 +48,35 @@ export const createDemoFriend = ({
     push.emitEvent({ type, id });
   };
 
+  const sendNote = text =>
+    deliverEvent('note', async (api, delivery) => {
+      const { length } = await api.listNotes(delivery.toId);
+      await api.sendNote({
+        ...delivery,
+        text: text ?? NOTE_TEXTS[length % NOTE_TEXTS.length],
+      });
+    });
+
+  const sendRolls = (amount = 5) =>
+    deliverEvent('gift', (api, delivery) =>
+      api.sendGift({ ...delivery, amount }),
+    );
+
+  /** Waits until the app has a profile, then sends two notes and a gift. */
+  const greetUser = async () => {
+    while (!getUserProfile()) {
+      await new Promise(resolve => setTimeout(resolve, POLL_INTERVAL_MS));
+    }
+    await sendNote();
+    await sendNote();
+    await sendRolls();
+  };
+
   return {
     getInviteCode: async () => (await signIn()).profile.inviteCode,
     addUser: () => deliverEvent('note'),
-    sendNote: text =>
-      deliverEvent('note', async (api, delivery) => {
-        const { length } = await api.listNotes(delivery.toId);
-        await api.sendNote({
-          ...delivery,
-          text: text ?? NOTE_TEXTS[length % NOTE_TEXTS.length],
-        });
-      }),
-    sendRolls: (amount = 5) =>
-      deliverEvent('gift', (api, delivery) =>
-        api.sendGift({ ...delivery, amount }),
-      ),
+    sendNote,
+    sendRolls,
+    greetUser,
   };
 };

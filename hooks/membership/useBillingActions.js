@@ -10,13 +10,14 @@ import { useAsyncAction } from '../useAsyncAction';
 
 const THUNKS = {
   purchase: purchaseMembership,
+  switch: purchaseMembership,
   restore: restoreMembership,
   manage: manageMembership,
 };
 
 /**
- * Runs one store request at a time. `name` is the latest request, and `status`
- * or `error` is its outcome.
+ * Runs one store request at a time. `name` and `productId` describe the latest
+ * request, and `status` or `error` is its outcome.
  */
 export const useBillingActions = () => {
   const dispatch = useDispatch();
@@ -24,19 +25,20 @@ export const useBillingActions = () => {
   const [request, setRequest] = useState({ name: null, status: null });
 
   const { run, isBusy, error } = useAsyncAction(async (name, productId) => {
-    setRequest({ name, status: null });
+    setRequest({ name, productId, status: null });
     const status = await dispatch(THUNKS[name](productId));
-    setRequest({ name, status });
+    setRequest({ name, productId, status });
     if (status === 'purchased' || status === 'restored') {
       haptics.playSuccess();
     }
-  }, 'Something went wrong. Please try again.');
+  }, 'The store didn’t answer. Try again in a moment.');
 
   return {
     ...request,
     isBusy,
     error,
     purchasePlan: productId => run('purchase', productId),
+    switchPlan: productId => run('switch', productId),
     restorePurchases: () => run('restore'),
     openManagePage: () => run('manage'),
   };

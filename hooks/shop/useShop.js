@@ -53,7 +53,7 @@ export const useShop = () => {
     setLastChange({ itemId: selectedItem.id, action });
     await dispatch(ITEM_THUNKS[action](selectedItem.id));
     haptics.playSuccess();
-  }, 'That couldn’t be saved. Please try again.');
+  }, 'That couldn’t be saved. Try again.');
 
   const changeSelection = itemId => {
     setSelectedId(itemId);

@@ -1,11 +1,10 @@
 import { expectBalance, getButton, openApp, pressButton } from './helpers/app';
 import { expect, test } from './helpers/fixtures';
+import { pickBackupFile } from './helpers/settings';
 
 const restoreFile = async (page, file) => {
   await pressButton(page, 'Settings');
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Restore a backup');
-  await (await fileChooser).setFiles(file);
+  await pickBackupFile(page, file);
   await pressButton(page, 'Restore');
   await expect(getButton(page, 'Restore')).toBeHidden();
 };

@@ -2,6 +2,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { usePlatform } from '../../../context/PlatformContext';
 import { useFieldForm } from '../../../hooks/social/useFieldForm';
+import { useKeyboardScroll } from '../../../hooks/social/useKeyboardScroll';
 import { useToast } from '../../../hooks/useToast';
 import { inviteCodeSchema } from '../../../services/social/inputSchemas';
 import { formatAuthorName } from '../../../services/social/socialText';
@@ -11,10 +12,12 @@ import { Button } from '../../common/Button';
 import { FieldError } from '../../common/FieldError';
 import { TextField } from '../../common/TextField';
 
-export const AddFriendForm = () => {
+/** `listRef` refers to the list whose header contains this form. */
+export const AddFriendForm = ({ listRef }) => {
   const dispatch = useDispatch();
   const { haptics } = usePlatform();
   const showToast = useToast();
+  const { inputRef, onLayout } = useKeyboardScroll(listRef);
 
   const form = useFieldForm({
     schema: inviteCodeSchema,
@@ -31,9 +34,10 @@ export const AddFriendForm = () => {
   });
 
   return (
-    <View style={styles.form}>
+    <View onLayout={onLayout} style={styles.form}>
       <View style={styles.row}>
         <TextField
+          ref={inputRef}
           label="Enter a friend’s code"
           placeholder="XXXX-XXXX"
           value={form.value}

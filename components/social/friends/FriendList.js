@@ -22,7 +22,7 @@ const NoFriends = () => (
 );
 
 /** The scrolling list of friends, with `children` above it. */
-export const FriendList = ({ children }) => {
+export const FriendList = ({ ref, children }) => {
   const friends = useSelector(selectFriends);
   const [giftFriend, setGiftFriend] = useState(null);
   const [optionsFriend, setOptionsFriend] = useState(null);
@@ -30,6 +30,7 @@ export const FriendList = ({ children }) => {
   return (
     <>
       <FlatList
+        ref={ref}
         data={friends}
         keyExtractor={({ friendId }) => friendId}
         keyboardShouldPersistTaps="handled"

@@ -3,6 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { MAX_GIFT_ROLLS } from '../../../constants/social';
 import { usePlatform } from '../../../context/PlatformContext';
 import { useFieldForm } from '../../../hooks/social/useFieldForm';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { giftAmountSchema } from '../../../services/social/inputSchemas';
 import {
   selectAllowance,
@@ -21,6 +22,7 @@ const PRESET_AMOUNTS = [5, 10, 25, MAX_GIFT_ROLLS];
 export const GiftDialog = ({ friend, onClose }) => {
   const dispatch = useDispatch();
   const { haptics } = usePlatform();
+  const isCompact = useIsCompactLayout();
   const spendableRolls = useSelector(selectSpendableRolls);
   const { remainingRolls } = useSelector(selectAllowance);
 
@@ -39,7 +41,7 @@ export const GiftDialog = ({ friend, onClose }) => {
 
   return (
     <ConfirmDialog
-      art={<SpotIllustration name="gift" size={120} />}
+      art={!isCompact && <SpotIllustration name="gift" size={120} />}
       title={`Send rolls to ${friend.displayName}`}
       message={`You have ${spendableText} to spend, and can give up to ${Math.min(
         spendableRolls,
@@ -67,6 +69,8 @@ export const GiftDialog = ({ friend, onClose }) => {
         value={form.value}
         error={form.error}
         keyboardType="number-pad"
+        // Gives the iOS number pad a Done button.
+        returnKeyType="done"
         selectTextOnFocus
         onChangeText={form.setValue}
         style={styles.field}

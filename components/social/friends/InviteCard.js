@@ -27,12 +27,12 @@ export const InviteCard = ({ profile: { displayName, inviteCode } }) => {
   const showToast = useToast();
   const [isRenaming, setIsRenaming] = useState(false);
 
-  const copying = useAsyncAction(async () => {
+  const copyAction = useAsyncAction(async () => {
     await clipboard.copyText(formatInviteCode(inviteCode));
     haptics.playSuccess();
     showToast({ message: 'Code copied' });
   }, 'The code couldn’t be copied. Try again.');
-  const sharing = useAsyncAction(
+  const shareAction = useAsyncAction(
     () => share.shareText(buildInviteMessage(inviteCode)),
     'Sharing didn’t open. Copy the code instead.',
   );
@@ -76,7 +76,7 @@ export const InviteCard = ({ profile: { displayName, inviteCode } }) => {
             icon="content-copy"
             size="small"
             variant="secondary"
-            onPress={copying.run}
+            onPress={copyAction.run}
             style={styles.button}
           />
           <Button
@@ -84,7 +84,7 @@ export const InviteCard = ({ profile: { displayName, inviteCode } }) => {
             label="Share code"
             icon="share-variant"
             size="small"
-            onPress={sharing.run}
+            onPress={shareAction.run}
             style={styles.button}
           />
         </View>
@@ -96,7 +96,7 @@ export const InviteCard = ({ profile: { displayName, inviteCode } }) => {
           onPress={() => setIsRenaming(true)}
         />
       </View>
-      <FieldError message={copying.error ?? sharing.error} />
+      <FieldError message={copyAction.error ?? shareAction.error} />
       {isRenaming && (
         <NameDialog
           displayName={displayName}

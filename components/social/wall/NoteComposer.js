@@ -14,6 +14,7 @@ import { countCharacters } from '../../../utils/text';
 import { AppText } from '../../common/AppText';
 import { ConfirmDialog } from '../../common/ConfirmDialog';
 import { PAPERS } from '../socialPalette';
+import { PostingRules } from './PostingRules';
 import { StickyPaper } from './StickyPaper';
 
 /** Writes a note to `friend`, or edits and resends `refusedNote`. */
@@ -82,6 +83,7 @@ export const NoteComposer = ({ friend, refusedNote, onClose }) => {
           {`${countCharacters(normalizedText)}/${MAX_WALL_NOTE_LENGTH}`}
         </AppText>
       </StickyPaper>
+      <PostingRules />
     </ConfirmDialog>
   );
 };

@@ -2,23 +2,22 @@ import initSqlJs from 'sql.js';
 import sqlWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 import { version } from '../../../package.json';
 import { createFakePlatform } from '../../../test/fakes/createFakePlatform';
-import { createAppIconStandIns } from './appIcon';
+import { createExtensionsFakes } from '../../../test/fakes/extensions';
 import { appState } from './appState';
-import { createBillingStandIns } from './billing';
+import { createFilesStandIns } from './createFilesStandIns';
 import { createPersistentDatabase } from './createPersistentDatabase';
+import { createPersistentFakes } from './createPersistentFakes';
+import { createSocialStandIns } from './createSocialStandIns';
+import { createSyncStandIns } from './createSyncStandIns';
 import { DateTimeField } from './DateTimeField';
-import { createExtensionsStandIns } from './extensions';
-import { createFilesStandIns } from './files';
-import { createHealthStandIns } from './health';
 import { keyValueStore } from './keyValueStore';
 import { locale } from './locale';
-import { createRemindersStandIns } from './reminders';
-import { createReportsStandIns } from './reports';
-import { createSecurityStandIns } from './security';
-import { createSocialStandIns } from './social';
+import { captureView } from './reports/captureView';
+import { readFont } from './reports/readFont';
 import { storageFaults } from './storageFaults';
-import { createSyncStandIns } from './sync';
-import { createToiletsStandIns } from './toilets';
+import { createToiletsStandIns } from './toilets/createToiletsStandIns';
+
+const API_URL = `http://127.0.0.1:${import.meta.env.API_PORT}`;
 
 /** The fakes of the tests, with browser stand-ins where a browser can do more. */
 export const createPreviewPlatform = async () => {
@@ -28,7 +27,7 @@ export const createPreviewPlatform = async () => {
     ...fakes,
     config: {
       ...fakes.config,
-      apiUrl: `http://127.0.0.1:${import.meta.env.API_PORT}`,
+      apiUrl: API_URL,
       appVersion: version,
     },
     appState,
@@ -44,16 +43,13 @@ export const createPreviewPlatform = async () => {
     locale,
     DateTimeField,
     storageFaults,
-    ...createBillingStandIns(fakes),
-    ...createRemindersStandIns(fakes),
-    ...createSecurityStandIns(fakes),
-    ...createToiletsStandIns(fakes),
+    fontFiles: { readFont },
+    viewCapture: { captureView },
+    ...createExtensionsFakes({ keyValueStore, locale }),
+    ...createPersistentFakes(),
     ...createFilesStandIns(fakes),
-    ...createReportsStandIns(fakes),
-    ...createSocialStandIns(fakes),
-    ...createExtensionsStandIns(fakes),
-    ...createHealthStandIns(fakes),
-    ...createSyncStandIns(fakes),
-    ...createAppIconStandIns(fakes),
+    ...createSocialStandIns(fakes, API_URL),
+    ...createSyncStandIns(),
+    ...createToiletsStandIns(fakes),
   };
 };

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { screen } from '@testing-library/react-native';
 import { selectBalance } from '../../../store/walletSlice';
 import { BackupSuggestion } from '../../../components/backup/BackupSuggestion';
-import { DataSection } from '../../../components/backup/DataSection';
+import { DataSection } from '../../../components/settings/DataSection';
 import { createTestPlatform } from '../../helpers/createTestPlatform';
 import { killApp, press, renderComponent } from '../../helpers/renderApp';
 import { listAllVisits, seedVisits } from '../../helpers/visits';

@@ -87,6 +87,14 @@ test('the app is inaccessible at launch until it is unlocked', async () => {
   expect(screen.getByLabelText('Start')).toBeOnTheScreen();
 });
 
+test('the cover sets the native property that confines VoiceOver', async () => {
+  await launchWithLock({ outcome: 'cancelled' });
+
+  const covers = screen.getAllByLabelText('Twoply is locked');
+
+  expect(covers.some(({ props }) => props.accessibilityViewIsModal)).toBe(true);
+});
+
 test('an open sheet is covered on return, with one prompt, and keeps its form', async () => {
   const platform = await launchWithLock();
   await press('Log without timer');

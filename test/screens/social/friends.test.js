@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, FlatList, TextInput } from 'react-native';
 import { createHttpClient } from '../../../repositories/api/createHttpClient';
 import { formatInviteCode } from '../../../services/social/socialText';
 import { createTestPlatform } from '../../helpers/createTestPlatform';
@@ -25,6 +26,24 @@ test('the invite code can be copied and shared', async () => {
   expect(platform.share.getSharedTexts()).toEqual([
     expect.stringContaining(code),
   ]);
+});
+
+test('the code form scrolls to the top when the keyboard opens for it', async () => {
+  const scrollToOffset = jest.spyOn(FlatList.prototype, 'scrollToOffset');
+  await openFriends();
+  fireEvent(screen.getByLabelText(CODE_FIELD), 'layout', {
+    nativeEvent: { layout: { y: 300 } },
+  });
+  TextInput.prototype.isFocused.mockReturnValueOnce(true);
+
+  act(() =>
+    DeviceEventEmitter.emit('keyboardDidShow', {
+      endCoordinates: { screenY: 500, height: 344 },
+    }),
+  );
+  await waitUntilIdle();
+
+  expect(scrollToOffset).toHaveBeenCalledWith({ offset: 300 });
 });
 
 test('a code adds a friend and clears the field', async () => {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { grantMembership } from '../../helpers/membership';
 import { enterText, press, renderApp } from '../../helpers/renderApp';
 import { createFriendship, injectRouteFault } from '../../helpers/social';
@@ -53,6 +53,20 @@ test('Acceptance check 8: a member’s fourth to sixth notes succeed', async () 
   expect(await friend.api.listNotes()).toHaveLength(6);
   expectText('That’s today’s 6 notes');
   expect(screen.queryByLabelText('See membership')).toBeNull();
+});
+
+test('the composer states the posting rules and links to the terms', async () => {
+  const termsUrl = 'https://example.com/terms';
+  const { platform } = await openFriendWall(friendship => {
+    friendship.platform.config = { ...friendship.platform.config, termsUrl };
+  });
+  const openUrl = jest.spyOn(platform.linking, 'openUrl');
+  await press('Post a note');
+
+  fireEvent.press(screen.getByText('terms of use'));
+
+  expectText(/^By posting, you agree/);
+  expect(openUrl).toHaveBeenCalledWith(termsUrl);
 });
 
 test('a note with a blocked word is not sent, and keeps its text', async () => {

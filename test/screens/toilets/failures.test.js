@@ -107,7 +107,7 @@ test('shows the cache with its age when offline after a restart', async () => {
 test('a server error can be retried', async () => {
   platform.http.injectFaults(() => ({ response: { status: 500 } }));
   await openToiletsScreen(platform);
-  expect(screen.getByText('Toilets could not be loaded')).toBeOnTheScreen();
+  expect(screen.getByText('Toilets couldn’t be loaded')).toBeOnTheScreen();
   platform.http.clearFaults();
 
   await press('Try again');

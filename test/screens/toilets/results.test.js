@@ -74,7 +74,7 @@ test('reports a maps app that cannot be opened', async () => {
 
   await press('Directions to Station, 260 m');
 
-  expect(screen.getByText(/Directions did not open/)).toBeOnTheScreen();
+  expect(screen.getByText(/Directions didn’t open/)).toBeOnTheScreen();
 });
 
 test('a cluster splits into its pins when pressed', async () => {

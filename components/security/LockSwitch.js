@@ -6,7 +6,6 @@ import { selectIsLockOn, selectLock } from '../../store/security/lockSlice';
 import { setLockOn } from '../../store/security/lockThunks';
 import { FieldError } from '../common/FieldError';
 import { SwitchRow } from '../common/SwitchRow';
-import { SettingsSection } from '../settings/SettingsSection';
 
 const UNAVAILABLE_DESCRIPTION = Platform.select({
   android: 'Needs Android 11 or later, and a screen lock on your phone.',
@@ -30,7 +29,7 @@ const describeLock = method => {
   };
 };
 
-export const SecuritySection = () => {
+export const LockSwitch = () => {
   const dispatch = useDispatch();
   const isLockOn = useSelector(selectIsLockOn);
   const { method } = useSelector(selectLock);
@@ -40,7 +39,7 @@ export const SecuritySection = () => {
   );
 
   return (
-    <SettingsSection title="Security">
+    <>
       <SwitchRow
         {...describeLock(method)}
         value={isLockOn}
@@ -48,6 +47,6 @@ export const SecuritySection = () => {
         onChange={run}
       />
       <FieldError message={error} />
-    </SettingsSection>
+    </>
   );
 };

@@ -4,12 +4,11 @@ import { useDataActions } from '../../hooks/backup/useDataActions';
 import { selectLastBackupDate } from '../../store/backup/backupSlice';
 import { formatLocalDate } from '../../utils/format';
 import { LinkRow } from '../common/LinkRow';
-import { SettingsSection } from '../settings/SettingsSection';
 import { ActionStatus } from './ActionStatus';
 import { BackupOutcome } from './BackupOutcome';
 import { RestoreDialog } from './RestoreDialog';
 
-export const DataSection = () => {
+export const BackupRows = () => {
   const lastBackupDate = useSelector(selectLastBackupDate);
   const {
     backupAction,
@@ -21,10 +20,7 @@ export const DataSection = () => {
   } = useDataActions();
 
   return (
-    <SettingsSection
-      title="Your data"
-      footnote="Your phone’s own backups leave Twoply out, so save a backup before you change phone. Anyone who has these files can read them, notes included."
-    >
+    <>
       <LinkRow
         icon="content-save-outline"
         title="Save a backup"
@@ -56,6 +52,6 @@ export const DataSection = () => {
       {pickedBackup && (
         <RestoreDialog backup={pickedBackup} onClose={closeBackup} />
       )}
-    </SettingsSection>
+    </>
   );
 };

@@ -1,5 +1,5 @@
-import { createFakeCloudKit } from '../../../../test/fakes/sync/createFakeCloudKit';
-import { createFakeCloudServer } from '../../../../test/fakes/sync/createFakeCloudServer';
+import { createFakeCloudKit } from '../../../test/fakes/sync/createFakeCloudKit';
+import { createFakeCloudServer } from '../../../test/fakes/sync/createFakeCloudServer';
 
 const STORAGE_KEY = 'cloudKit';
 

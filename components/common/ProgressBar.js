@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../theme';
-import { AppText } from '../common/AppText';
+import { AppText } from './AppText';
 
 /** `progress` is a fraction from 0 to 1. */
 export const ProgressBar = ({ label, progress }) => {

@@ -1,6 +1,4 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { usePlatform } from '../../context/PlatformContext';
-import { useSettings } from '../../hooks/useSettings';
 import { getSyncProblem } from '../../services/sync/syncProblems';
 import { selectNow } from '../../store/clockSlice';
 import { selectSyncStatus } from '../../store/sync/syncSlice';
@@ -9,9 +7,7 @@ import { MS_PER_MINUTE } from '../../utils/dates';
 import { formatAge, formatCount } from '../../utils/format';
 import { LinkRow } from '../common/LinkRow';
 import { Notice } from '../common/Notice';
-import { SettingsSection } from '../settings/SettingsSection';
 import { SyncProblemNotice } from './SyncProblemNotice';
-import { SyncSwitch } from './SyncSwitch';
 
 const describeLastSync = (lastSyncedAt, now) => {
   if (lastSyncedAt === null) {
@@ -23,7 +19,7 @@ const describeLastSync = (lastSyncedAt, now) => {
     : `Last synced ${formatAge(ageMs)} ago`;
 };
 
-const SyncStatus = () => {
+export const SyncStatus = () => {
   const dispatch = useDispatch();
   const now = useSelector(selectNow);
   const { runningCount, lastSyncedAt, problemCode, unreadableCount } =
@@ -52,22 +48,5 @@ const SyncStatus = () => {
         />
       )}
     </>
-  );
-};
-
-export const SyncSection = () => {
-  const { cloudKit } = usePlatform();
-  const { syncOn } = useSettings();
-
-  return (
-    cloudKit && (
-      <SettingsSection
-        title="iCloud"
-        footnote="Turning sync off keeps your records, both here and in iCloud."
-      >
-        <SyncSwitch />
-        {syncOn && <SyncStatus />}
-      </SettingsSection>
-    )
   );
 };

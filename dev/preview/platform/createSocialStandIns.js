@@ -1,16 +1,14 @@
 import axios, { AxiosError } from 'axios';
-import { createPollingPush } from '../../../../platform/social/createPollingPush';
-import { createHttpClient } from '../../../../repositories/api/createHttpClient';
-import { socialCacheRecord } from '../../../../repositories/social/socialRecords';
-import { createDemoFriend } from '../../../social/createDemoFriend';
-import { createFakePush } from '../../../social/createFakePush';
-import { appState } from '../appState';
-import { keyValueStore } from '../keyValueStore';
-
-const API_URL = `http://127.0.0.1:${import.meta.env.API_PORT}`;
+import { createPollingPush } from '../../../platform/social/createPollingPush';
+import { createHttpClient } from '../../../repositories/api/createHttpClient';
+import { socialCacheRecord } from '../../../repositories/social/socialRecords';
+import { createDemoFriend } from '../../social/createDemoFriend';
+import { createFakePush } from '../../social/createFakePush';
+import { appState } from './appState';
+import { keyValueStore } from './keyValueStore';
 
 /** Talks to the local API. Offline follows the browser and `network.setOnline`. */
-export const createSocialStandIns = ({ network }) => {
+export const createSocialStandIns = ({ network }, apiUrl) => {
   network.setOnline(navigator.onLine);
   window.addEventListener('online', () => network.setOnline(true));
   window.addEventListener('offline', () => network.setOnline(false));
@@ -27,12 +25,12 @@ export const createSocialStandIns = ({ network }) => {
   return {
     clipboard: { copyText: text => navigator.clipboard.writeText(text) },
     demoFriend: createDemoFriend({
-      http: createHttpClient({ apiUrl: API_URL }),
+      http: createHttpClient({ apiUrl }),
       keyValueStore,
       push,
       getUserProfile: () => socialCacheRecord.read(keyValueStore).profile,
     }),
-    http: createHttpClient({ apiUrl: API_URL, adapter }),
+    http: createHttpClient({ apiUrl, adapter }),
     push,
   };
 };

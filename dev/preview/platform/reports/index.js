@@ -1,7 +1,0 @@
-import { captureView } from './captureView';
-import { readFont } from './readFont';
-
-export const createReportsStandIns = () => ({
-  fontFiles: { readFont },
-  viewCapture: { captureView },
-});
