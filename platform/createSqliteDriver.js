@@ -1,12 +1,11 @@
 import {
   DocumentDirectoryPath,
   LibraryDirectoryPath,
-  exists,
   mkdir,
-  unlink,
 } from '@dr.pogodin/react-native-fs';
 import { open } from '@op-engineering/op-sqlite';
 import { Platform } from 'react-native';
+import { deletePathIfExists } from './files/deletePathIfExists';
 
 const DATABASE_FILE_NAME = 'twoply.sqlite3';
 
@@ -25,6 +24,9 @@ const openConnection = async () => {
     await connection.execute('PRAGMA journal_mode = WAL');
     // Syncs the log at each commit, so a saved visit survives a power loss.
     await connection.execute('PRAGMA synchronous = FULL');
+    // Android can lack a writable temporary directory, which fails large sorts
+    // and statement journals with SQLITE_IOERR_GETTEMPPATH.
+    await connection.execute('PRAGMA temp_store = MEMORY');
   } catch (error) {
     connection.close();
     throw error;
@@ -47,10 +49,7 @@ export const createSqliteDriver = () => {
     deleteDatabase: async () => {
       connection?.close();
       connection = null;
-      const directory = getDatabaseDirectory();
-      if (await exists(directory)) {
-        await unlink(directory);
-      }
+      await deletePathIfExists(getDatabaseDirectory());
     },
   };
 };

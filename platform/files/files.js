@@ -9,6 +9,7 @@ import {
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import { createId } from '../../utils/ids';
+import { deletePathIfExists } from './deletePathIfExists';
 
 // Neither system backs up the cache directory, and on Android it is the only
 // private directory that the FileProvider of react-native-share exposes.
@@ -53,7 +54,7 @@ export const files = {
       character.charCodeAt(0),
     ),
 
-  deleteTemporaryFile: path => unlink(getParentDirectory(path)),
+  deleteTemporaryFile: path => deletePathIfExists(getParentDirectory(path)),
 
   /** Deletes the files created at or before `maxCreatedAt`; by default, all. */
   deleteTemporaryFiles: async (maxCreatedAt = Infinity) => {

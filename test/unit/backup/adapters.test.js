@@ -8,7 +8,7 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/cache',
   appendFile: jest.fn(),
   copyFile: jest.fn(),
-  exists: async () => true,
+  exists: jest.fn(async () => true),
   mkdir: jest.fn(),
   readdir: async () => ['100_a', '200_b'],
   stat: async () => ({ size: 7 }),
@@ -52,6 +52,12 @@ test('deleteTemporaryFiles keeps files after maxCreatedAt', async () => {
   expect(fileSystem.unlink.mock.calls).toEqual([
     ['/cache/temporary-files/100_a'],
   ]);
+});
+
+test('deleteTemporaryFile accepts a file that is already gone', async () => {
+  fileSystem.exists.mockResolvedValueOnce(false);
+  await files.deleteTemporaryFile('/cache/temporary-files/100_a/a.csv');
+  expect(fileSystem.unlink).not.toHaveBeenCalled();
 });
 
 test('a cancelled picker resolves to null', async () => {

@@ -62,6 +62,11 @@ test('one connection, in WAL mode, serves every statement', async () => {
   ]);
 });
 
+test('the connection needs no temporary directory', async () => {
+  await createSqliteDriver().executeSql('SELECT 1');
+  expect(connection.execute).toHaveBeenCalledWith('PRAGMA temp_store = MEMORY');
+});
+
 test('a failed open closes the connection, keeps the file and is retried', async () => {
   const driver = createSqliteDriver();
   connection.execute.mockRejectedValueOnce(new Error('disk I/O error'));
