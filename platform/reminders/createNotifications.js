@@ -55,19 +55,26 @@ const scheduleNotification = async ({ id, title, body, timestamp }) => {
 /** Local notifications. docs/reminders.md describes each method. */
 export const createNotifications = () => {
   const tapEmitter = createBufferedEmitter();
+  const tappedIds = new Set();
+
+  const emitTap = ({ id }) => {
+    tappedIds.add(id);
+    tapEmitter.emit({ id });
+  };
 
   addNotifeeEventHandler(({ type, detail }) => {
     if (type === EventType.PRESS && detail.notification) {
-      tapEmitter.emit({ id: detail.notification.id });
+      emitTap(detail.notification);
     }
   });
 
-  // iOS reports the tap that launched the app as a PRESS event.
+  // iOS reports the tap that launched the app as a PRESS event. Android returns
+  // the latest tap to the next activity, even if it was delivered to an earlier one.
   const emitLaunchTap = async () => {
     const launch =
       Platform.OS === 'android' && (await notifee.getInitialNotification());
-    if (launch) {
-      tapEmitter.emit({ id: launch.notification.id });
+    if (launch && !tappedIds.has(launch.notification.id)) {
+      emitTap(launch.notification);
     }
   };
 

@@ -3,6 +3,7 @@ import notifee, {
   AndroidNotificationSetting,
   EventType,
 } from '@notifee/react-native';
+import { Platform } from 'react-native';
 import { createNotifications } from '../../../platform/reminders/createNotifications';
 import { registerNotifeeEvents } from '../../../platform/reminders/notifeeEvents';
 
@@ -14,6 +15,7 @@ jest.mock('@notifee/react-native', () => ({
   default: {
     createChannel: jest.fn(),
     createTriggerNotification: jest.fn(),
+    getInitialNotification: jest.fn(),
     getNotificationSettings: jest.fn(),
     onBackgroundEvent: jest.fn(),
     onForegroundEvent: jest.fn(),
@@ -47,4 +49,40 @@ test('a tap in the background reaches a listener that subscribes later', async (
   notifications.subscribeToTaps(listener);
 
   expect(listener.mock.calls).toEqual([[{ id: 'longSit' }]]);
+});
+
+describe('on Android', () => {
+  const notification = { id: 'longSit' };
+
+  const listTapsOnSubscription = async notifications => {
+    const listener = jest.fn();
+    const unsubscribe = notifications.subscribeToTaps(listener);
+    await jest.advanceTimersByTimeAsync(0);
+    unsubscribe();
+    return listener.mock.calls.flat();
+  };
+
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    notifee.getInitialNotification.mockResolvedValue({ notification });
+  });
+
+  afterEach(() => jest.restoreAllMocks());
+
+  test('the tap that launched the app is delivered once', async () => {
+    const notifications = createNotifications();
+
+    expect(await listTapsOnSubscription(notifications)).toEqual([notification]);
+    expect(await listTapsOnSubscription(notifications)).toEqual([]);
+  });
+
+  test('a tap in the running app is not replayed to a new activity', async () => {
+    const notifications = createNotifications();
+    registerNotifeeEvents();
+    const [handleEvent] = notifee.onForegroundEvent.mock.lastCall;
+    await handleEvent({ type: EventType.PRESS, detail: { notification } });
+
+    expect(await listTapsOnSubscription(notifications)).toEqual([notification]);
+    expect(await listTapsOnSubscription(notifications)).toEqual([]);
+  });
 });
