@@ -20,24 +20,29 @@ import { createSyncAdapters } from './sync';
 import { createToiletsAdapters } from './toilets';
 
 /** Assembles the device adapters. Storage opens on first use, not here. */
-export const createPlatform = () => ({
-  config: createConfig(),
-  database: createSerializedDatabase(createSqliteDriver()),
-  keyValueStore: createKeyValueStore(),
-  haptics,
-  locale,
-  appState,
-  linking,
-  DateTimeField,
-  ...createBillingAdapters(),
-  ...createRemindersAdapters(),
-  ...createSecurityAdapters(),
-  ...createToiletsAdapters(),
-  ...createFilesAdapters(),
-  ...createReportsAdapters(),
-  ...createSocialAdapters(),
-  ...createExtensionsAdapters(),
-  ...createHealthAdapters(),
-  ...createSyncAdapters(),
-  ...createAppIconAdapters(),
-});
+export const createPlatform = () => {
+  const config = createConfig();
+  const keyValueStore = createKeyValueStore();
+
+  return {
+    config,
+    database: createSerializedDatabase(createSqliteDriver()),
+    keyValueStore,
+    haptics,
+    locale,
+    appState,
+    linking,
+    DateTimeField,
+    ...createBillingAdapters(),
+    ...createRemindersAdapters(),
+    ...createSecurityAdapters(),
+    ...createToiletsAdapters(),
+    ...createFilesAdapters(),
+    ...createReportsAdapters(),
+    ...createSocialAdapters(config),
+    ...createExtensionsAdapters(keyValueStore),
+    ...createHealthAdapters(),
+    ...createSyncAdapters(),
+    ...createAppIconAdapters(),
+  };
+};

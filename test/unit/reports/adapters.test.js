@@ -1,5 +1,5 @@
 import { readFile, readFileAssets } from '@dr.pogodin/react-native-fs';
-import { PixelRatio, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import { createReportsAdapters } from '../../../platform/reports';
 
@@ -14,24 +14,14 @@ const { fontFiles, viewCapture } = createReportsAdapters();
 
 afterEach(() => jest.restoreAllMocks());
 
-test.each([
-  ['ios', { width: 360, height: 450 }],
-  ['android', { width: 1080, height: 1350 }],
-])(
-  'on %s a 3x screen asks for 1080 x 1350 pixels as %j',
-  (platformName, expectedSize) => {
-    jest.replaceProperty(Platform, 'OS', platformName);
-    jest.spyOn(PixelRatio, 'get').mockReturnValue(3);
-    viewCapture.captureView(7, {
-      format: 'png',
-      pixelSize: { width: 1080, height: 1350 },
-    });
-    expect(captureRef).toHaveBeenLastCalledWith(
-      7,
-      expect.objectContaining({ result: 'base64', ...expectedSize }),
-    );
-  },
-);
+test('the image size is requested in pixels', () => {
+  const pixelSize = { width: 1080, height: 1350 };
+  viewCapture.captureView(7, { format: 'png', pixelSize });
+  expect(captureRef).toHaveBeenLastCalledWith(
+    7,
+    expect.objectContaining({ result: 'base64', sizeUnit: 'px', ...pixelSize }),
+  );
+});
 
 test.each([
   ['ios', '/Twoply.app/DMSans-Bold.ttf', readFile],
