@@ -51,7 +51,7 @@ export const PRIVACY_SECTIONS = [
       {
         icon: 'account-multiple-outline',
         title: 'Friends, notes and gifts',
-        text: 'Who you add or block, the wall notes you post, read or report, and the rolls you give, with their dates.',
+        text: 'Who you add or block, the wall notes you post, read or report, and the rolls you give, with their dates. Until you leave, it also keeps a scrambled receipt of each note and gift, so that none is delivered twice.',
       },
       {
         icon: 'timer-outline',

@@ -1,11 +1,12 @@
 import { migrateDatabase } from '../repositories/migrations';
-import { readSettings } from '../repositories/settingsRepository';
+import { loadSettings } from './settingsService';
 import { readCachedWallet } from './walletService';
 
-/** Opens both stores. Throws, without writing, when either is unreadable. */
+/** Opens both stores. Throws, and overwrites nothing, when either is unreadable. */
 export const openStorage = async platform => {
-  const settings = readSettings(platform.keyValueStore);
-  const wallet = readCachedWallet(platform);
   await migrateDatabase(platform.database);
-  return { settings, wallet };
+  return {
+    settings: await loadSettings(platform),
+    wallet: readCachedWallet(platform),
+  };
 };

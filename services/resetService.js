@@ -5,6 +5,8 @@
 export const wipeStorage = async platform => {
   await platform.notifications.cancelAll();
   await platform.database.deleteDatabase();
+  // After the database, which waits for an export that is being written.
+  await platform.files.deleteTemporaryFiles();
   await platform.secureStore.clear();
   await platform.appLock.removeItem();
   platform.keyValueStore.clear();

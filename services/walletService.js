@@ -3,7 +3,6 @@ import {
   countAwards,
   findLastAwardDate,
   findRollTransaction,
-  insertRollTransactions,
   readBalance,
   readSpendableBalance,
   walletRecord,
@@ -11,6 +10,7 @@ import {
 import { getLocalDate } from '../utils/dates';
 import { logError, UserError } from '../utils/errors';
 import { formatCount, formatInteger } from '../utils/format';
+import { insertCredit } from './merge/overdraft';
 
 /** The id is deterministic, so a retry, a restore or a sync counts it once. */
 export const createRollTransaction = (
@@ -42,7 +42,7 @@ export const awardVisit = async (transaction, locale, visitId, awardedAt) => {
   }
   const amount = getVisitAward(await countAwards(transaction, award.localDate));
   if (amount > 0) {
-    await insertRollTransactions(transaction, [award]);
+    await insertCredit(transaction, award);
   }
   return amount;
 };

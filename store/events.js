@@ -2,10 +2,14 @@ import { createAction } from '@reduxjs/toolkit';
 
 // Events that features observe with listeners or reducers.
 
-/** Storage is open and the sessions are loaded. */
+/** Storage is open and the sessions are loaded. Repeats for a new Android activity. */
 export const appLaunched = createAction('app/launched');
 export const appForegrounded = createAction('app/foregrounded');
 export const appBackgrounded = createAction('app/backgrounded');
+
+/** "Delete all data" has begun. It ends with `appReset` or `resetFailed`. */
+export const resetStarted = createAction('app/resetStarted');
+export const resetFailed = createAction('app/resetFailed');
 
 /** Storage was wiped. The whole state returns to its initial value. */
 export const appReset = createAction('app/reset');

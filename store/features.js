@@ -5,6 +5,7 @@ import { healthFeature } from './health';
 import { membershipFeature } from './membership';
 import { remindersFeature } from './reminders';
 import { securityFeature } from './security';
+import { settingsCopyFeature } from './settingsCopy';
 import { shopFeature } from './shop';
 import { socialFeature } from './social';
 import { syncFeature } from './sync';
@@ -13,15 +14,18 @@ import { visitFeature } from './visit';
 
 /**
  * Each feature's part in the store. Every property is optional:
- * - `slices`: slices and RTK Query APIs.
+ * - `slices`: its slices.
  * - `middleware`: an array of Redux middleware.
  * - `registerListeners(startListening)`: adds its listeners.
  * - `loadState`: a thunk creator that reads stored state before the first screen.
  *   It must not use the network. If it throws, the recovery screen is shown.
- * - `prepareReset`: a thunk creator that "Delete all data" awaits before it wipes
- *   storage.
+ * - `loadOptionalState`: the same, but the launch continues if it throws.
+ * - `reset`: `{deleteData, dataName}` for data outside the app's own storage.
+ *   "Delete all data" awaits the thunk creator `deleteData` before the wipe, and
+ *   shows `dataName` to the user if it fails. The steps run in any order.
  */
 export const FEATURES = [
+  settingsCopyFeature,
   visitFeature,
   membershipFeature,
   shopFeature,
@@ -30,7 +34,6 @@ export const FEATURES = [
   toiletsFeature,
   backupFeature,
   socialFeature,
-  // Its reset step changes a setting, which makes the extensions read storage.
   syncFeature,
   extensionsFeature,
   healthFeature,

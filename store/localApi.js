@@ -2,11 +2,11 @@ import { miniSerializeError } from '@reduxjs/toolkit';
 import { createApi } from '@reduxjs/toolkit/query/react';
 import { isUserError, logError } from '../utils/errors';
 
-/** Provided by every query that reads the database; `refreshRecords` invalidates it. */
+/** Provided by every query that reads visits; `refreshRecords` invalidates it. */
 export const RECORDS_TAG = 'Records';
 
 /** A base query for endpoints whose `query` returns `platform => Promise`. */
-export const runServiceQuery = async (loadData, { extra, endpoint }) => {
+const runServiceQuery = async (loadData, { extra, endpoint }) => {
   try {
     return { data: await loadData(extra) };
   } catch (error) {

@@ -1,5 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { getVisitAward, loadWallet } from '../services/walletService';
+import { logFailure } from '../utils/errors';
 
 export const walletSlice = createSlice({
   name: 'wallet',
@@ -9,9 +10,11 @@ export const walletSlice = createSlice({
 
 export const { walletLoaded } = walletSlice.actions;
 
-export const refreshWallet = () => async (dispatch, _, platform) => {
-  dispatch(walletLoaded(await loadWallet(platform)));
-};
+/** Never rejects, so that a committed write is not reported as failed. */
+export const refreshWallet = () => (dispatch, _, platform) =>
+  logFailure('Reading the wallet', async () => {
+    dispatch(walletLoaded(await loadWallet(platform)));
+  });
 
 export const selectBalance = state => state.wallet.balance;
 

@@ -17,3 +17,12 @@ export const getUserMessage = (error, fallbackMessage) =>
 export const logError = (operationName, error) => {
   console.warn(`${operationName} failed: ${error?.code ?? error?.name}`);
 };
+
+/** Awaits `operation`, whose failure is logged and must not affect the caller. */
+export const logFailure = async (operationName, operation) => {
+  try {
+    await operation();
+  } catch (error) {
+    logError(operationName, error);
+  }
+};

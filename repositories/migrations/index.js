@@ -5,6 +5,7 @@ import { CREATE_STREAKS } from './003_createStreaks';
 import { CREATE_COMMAND_RECEIPTS } from './004_createCommandReceipts';
 import { CREATE_HEALTH_SAMPLES } from './005_createHealthSamples';
 import { CREATE_SYNC_QUEUE } from './006_createSyncQueue';
+import { CREATE_SETTINGS_COPY } from './007_createSettingsCopy';
 
 // The schema version is the number of applied entries. Never edit a released one.
 const MIGRATIONS = [
@@ -14,6 +15,7 @@ const MIGRATIONS = [
   CREATE_COMMAND_RECEIPTS,
   CREATE_HEALTH_SAMPLES,
   CREATE_SYNC_QUEUE,
+  CREATE_SETTINGS_COPY,
 ];
 
 /** Applies the pending migrations, all or none. */

@@ -1,21 +1,13 @@
 import { PENDING_DELETION_PREFIX } from '../../constants/secureStore';
-import { createTaskQueue } from '../../utils/createTaskQueue';
 import { createId } from '../../utils/ids';
+import { runExclusively } from '../../utils/runExclusively';
 
 const IDENTITY_ITEM = 'social.identity';
 const TOKEN_ITEM = 'social.token';
 const RETIRED_IDENTITIES_ITEM = `${PENDING_DELETION_PREFIX}socialIdentities`;
 const SECRET_BYTE_COUNT = 32;
 
-// The keychain has no transactions, so read-modify-write steps run in turn.
-const taskQueues = new WeakMap();
-
-const runExclusively = (secureStore, task) => {
-  if (!taskQueues.has(secureStore)) {
-    taskQueues.set(secureStore, createTaskQueue());
-  }
-  return taskQueues.get(secureStore)(task);
-};
+// The keychain has no transactions, so each read-modify-write runs exclusively.
 
 const readJson = async (secureStore, name) =>
   JSON.parse(await secureStore.getItem(name));

@@ -1,4 +1,4 @@
-export const CHUNK_BYTES = 128 * 1024;
+const CHUNK_BYTES = 128 * 1024;
 const MAX_CONTINUATION_BYTES = 3;
 
 const isContinuationByte = byte => byte >= 0x80 && byte < 0xc0;

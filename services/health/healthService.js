@@ -10,7 +10,7 @@ import {
 } from '../../repositories/visit/visitRepository';
 import { UserError } from '../../utils/errors';
 import { runExclusively } from '../../utils/runExclusively';
-import { getNextUpdatedAt } from '../visit/visitService';
+import { getAutomaticUpdatedAt, getNextUpdatedAt } from '../merge/versionOrder';
 import { getSymptom, isSymptomWritten, SYMPTOMS } from './symptoms';
 
 export const listAuthorizedSymptoms = ({ health }) =>
@@ -40,6 +40,11 @@ const writeSample = async ({ database, health }, visit) => {
   await updateSample(database, sample);
 };
 
+const saveHealthWritten = (transaction, visit, healthWritten) =>
+  upsertVisits(transaction, [
+    { ...visit, healthWritten, updatedAt: getAutomaticUpdatedAt(visit) },
+  ]);
+
 /** Resets `healthWritten` if the type no longer matches. Returns whether it did. */
 const clearStaleSymptom = (database, visitId) =>
   database.runTransaction(async transaction => {
@@ -47,10 +52,7 @@ const clearStaleSymptom = (database, visitId) =>
     if (!visit || visit.healthWritten === 'none' || isSymptomWritten(visit)) {
       return false;
     }
-    // The smallest increment, so that it never outranks another device's edit.
-    await upsertVisits(transaction, [
-      { ...visit, healthWritten: 'none', updatedAt: visit.updatedAt + 1 },
-    ]);
+    await saveHealthWritten(transaction, visit, 'none');
     return true;
   });
 
@@ -116,10 +118,7 @@ export const addSymptom = (platform, { visitId, symptom }) =>
     await database.runTransaction(async transaction => {
       const latestVisit = await findVisit(transaction, visitId);
       if (latestVisit) {
-        const updatedAt = getNextUpdatedAt(latestVisit);
-        await upsertVisits(transaction, [
-          { ...latestVisit, healthWritten: symptom, updatedAt },
-        ]);
+        await saveHealthWritten(transaction, latestVisit, symptom);
       }
     });
   });

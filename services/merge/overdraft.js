@@ -50,3 +50,12 @@ export const reconcileOverdraft = async transaction => {
     compareRollTransactions(adjustment, storedAdjustment) !== 0
   );
 };
+
+/** Stores a credit. One dated up to the lowest point changes the adjustment. */
+export const insertCredit = async (transaction, credit) => {
+  await insertRollTransactions(transaction, [credit]);
+  const adjustment = await findAdjustment(transaction);
+  if (adjustment && credit.at <= adjustment.at) {
+    await reconcileOverdraft(transaction);
+  }
+};

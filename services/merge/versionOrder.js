@@ -12,6 +12,19 @@ const compareContent = (first, second) => {
   return Number(firstJson > secondJson) - Number(firstJson < secondJson);
 };
 
+export const isSameContent = (first, second) =>
+  compareContent(first, second) === 0;
+
+// Leaves room below a user's version for the automatic ones of another device.
+const MIN_USER_VERSION_STEP_MS = 100;
+
+/** For a user's change: after the last version, even if the clock was set back. */
+export const getNextUpdatedAt = record =>
+  Math.max(Date.now(), (record?.updatedAt ?? 0) + MIN_USER_VERSION_STEP_MS);
+
+/** For bookkeeping, which must lose to any edit or deletion on another device. */
+export const getAutomaticUpdatedAt = record => record.updatedAt + 1;
+
 export const isTombstone = version => version.deletedAt !== undefined;
 
 /** For visits, tombstones and owned items: the latest wins, then a deletion. */

@@ -9,7 +9,7 @@ import {
 } from '../../repositories/shop/rollRepository';
 import { UserError } from '../../utils/errors';
 import { getDebitTime } from '../merge/overdraft';
-import { getNextUpdatedAt } from '../visit/visitService';
+import { getNextUpdatedAt } from '../merge/versionOrder';
 import { createRollTransaction, requireSpendableRolls } from '../walletService';
 import { isItemLocked, isItemOwned } from './equippedItems';
 

@@ -35,7 +35,7 @@ const withoutItem = (items, itemId) => items.filter(({ id }) => id !== itemId);
  */
 export const createOutbox = (platform, api, callbacks) => {
   const { keyValueStore, locale, network } = platform;
-  const runExclusively = createTaskQueue();
+  const enqueueTask = createTaskQueue();
 
   const readOutbox = () => outboxRecord.read(keyValueStore);
   const findItem = itemId => readOutbox().items.find(({ id }) => id === itemId);
@@ -61,7 +61,7 @@ export const createOutbox = (platform, api, callbacks) => {
     }));
 
   const reconcileHolds = () =>
-    runExclusively(() => releaseOrphanedHolds(platform, listPendingIds()));
+    enqueueTask(() => releaseOrphanedHolds(platform, listPendingIds()));
 
   /** `replacedId` is a refused note that this one takes the place of. */
   const queueNote = ({ friend, text, isMember, replacedId }) => {
@@ -92,7 +92,7 @@ export const createOutbox = (platform, api, callbacks) => {
   };
 
   const queueGift = ({ friend, amount }) =>
-    runExclusively(() =>
+    enqueueTask(() =>
       insertGift(
         createItem('gift', friend, {
           amount: parseInput(giftAmountSchema, amount),

@@ -5,7 +5,11 @@ import {
   insertRollTransactions,
   listRollHolds,
 } from '../../repositories/shop/rollRepository';
-import { getDebitTime, reconcileOverdraft } from '../merge/overdraft';
+import {
+  getDebitTime,
+  insertCredit,
+  reconcileOverdraft,
+} from '../merge/overdraft';
 import { createRollTransaction, requireSpendableRolls } from '../walletService';
 
 /** Reserves a gift's rolls, so that they cannot be spent while it is pending. */
@@ -50,6 +54,6 @@ export const creditGift = ({ database, locale }, { id, amount }) =>
     if (await findRollTransaction(transaction, credit.id)) {
       return false;
     }
-    await insertRollTransactions(transaction, [credit]);
+    await insertCredit(transaction, credit);
     return true;
   });

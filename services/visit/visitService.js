@@ -12,6 +12,7 @@ import {
 } from '../../repositories/visit/visitRepository';
 import { toLocalDate } from '../../utils/dates';
 import { UserError } from '../../utils/errors';
+import { getNextUpdatedAt, isSameContent } from '../merge/versionOrder';
 import { awardVisit } from '../walletService';
 import { isBackfill } from './visitDraft';
 import { createVisitFormSchema } from './visitSchema';
@@ -29,10 +30,6 @@ const normalizeFields = (fields, initialStartedAt) => {
     scrollingApp: parsed.scrollingApp?.trim() || null,
   };
 };
-
-/** Always later than the record's last version, even if the clock was set back. */
-export const getNextUpdatedAt = record =>
-  Math.max(Date.now(), (record?.updatedAt ?? 0) + 1);
 
 const requireVisit = async (transaction, visitId) => {
   const visit = await findVisit(transaction, visitId);
@@ -71,9 +68,16 @@ export const saveVisit = (
 export const updateVisit = ({ database }, { visitId, fields }) =>
   database.runTransaction(async transaction => {
     const previousVisit = await requireVisit(transaction, visitId);
-    const visit = {
+    const editedVisit = {
       ...previousVisit,
       ...normalizeFields(fields, previousVisit.startedAt),
+    };
+    // A new version without a change would outrank another device's edit or deletion.
+    if (isSameContent(editedVisit, previousVisit)) {
+      return { visit: previousVisit, previousVisit };
+    }
+    const visit = {
+      ...editedVisit,
       updatedAt: getNextUpdatedAt(previousVisit),
     };
     await upsertVisits(transaction, [visit]);
@@ -84,10 +88,10 @@ export const updateVisit = ({ database }, { visitId, fields }) =>
 export const deleteVisit = ({ database }, visitId) =>
   database.runTransaction(async transaction => {
     const visit = await requireVisit(transaction, visitId);
-    const deletedAt = getNextUpdatedAt(visit);
+    const updatedAt = getNextUpdatedAt(visit);
     await deleteVisits(transaction, [visitId]);
     await upsertTombstones(transaction, [
-      { id: visitId, updatedAt: deletedAt, deletedAt },
+      { id: visitId, updatedAt, deletedAt: Date.now() },
     ]);
     return visit;
   });
@@ -95,6 +99,11 @@ export const deleteVisit = ({ database }, visitId) =>
 /** Undoes `deleteVisit` with a version that is newer than the tombstone. */
 export const restoreVisit = ({ database }, deletedVisit) =>
   database.runTransaction(async transaction => {
+    // A sync may have brought it back with another device's later edit.
+    const storedVisit = await findVisit(transaction, deletedVisit.id);
+    if (storedVisit) {
+      return storedVisit;
+    }
     const tombstone = await findTombstone(transaction, deletedVisit.id);
     const visit = {
       ...deletedVisit,

@@ -5,7 +5,7 @@ import {
 import * as restoreService from '../../services/backup/restoreBackup';
 import { describeRestoreResult } from '../../services/backup/restoreText';
 import { getLocalDate } from '../../utils/dates';
-import { logError } from '../../utils/errors';
+import { logFailure } from '../../utils/errors';
 import { refreshRecords } from '../refreshRecords';
 import { settingsLoaded } from '../settingsSlice';
 import { toastShown } from '../toastSlice';
@@ -37,16 +37,10 @@ export const restoreBackup =
       onProgress,
     );
     dispatch(settingsLoaded(settings));
-    try {
-      await dispatch(refreshRecords());
-      // The user evidently has a backup.
-      dispatch(dismissBackupSuggestion());
-    } catch (error) {
-      // The restore is committed, so it must not be reported as failed.
-      logError('Refreshing after a restore', error);
-    }
+    await dispatch(refreshRecords());
+    // The restore is committed, so it must not be reported as failed.
+    await logFailure('Dismissing the backup suggestion', () =>
+      dispatch(dismissBackupSuggestion()),
+    );
     dispatch(toastShown({ message: describeRestoreResult(visitCounts) }));
   };
-
-export const deleteTemporaryFiles = () => (dispatch, _, platform) =>
-  platform.files.deleteTemporaryFiles();

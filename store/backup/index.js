@@ -1,7 +1,7 @@
 import { deleteExpiredFiles } from '../../services/files/temporaryFiles';
 import { appLaunched } from '../events';
 import { backupSlice } from './backupSlice';
-import { deleteTemporaryFiles, loadBackupStatus } from './backupThunks';
+import { loadBackupStatus } from './backupThunks';
 
 export const backupFeature = {
   slices: [backupSlice],
@@ -10,6 +10,5 @@ export const backupFeature = {
       actionCreator: appLaunched,
       effect: (_, { extra: platform }) => deleteExpiredFiles(platform),
     }),
-  loadState: loadBackupStatus,
-  prepareReset: deleteTemporaryFiles,
+  loadOptionalState: loadBackupStatus,
 };

@@ -7,7 +7,8 @@ import {
   appReset,
   recordsChanged,
 } from '../events';
-import { selectIsLaunched } from '../launchSlice';
+import { selectIsEnabled } from '../launchSlice';
+import { createUpdatePredicate } from '../listenerPredicates';
 import {
   selectEntitlement,
   selectIsMember,
@@ -23,35 +24,25 @@ import {
   publishSnapshot,
 } from './extensionThunks';
 
-const isPublishEvent = isAnyOf(
-  appLaunched,
-  appForegrounded,
-  recordsChanged,
-  snapshotInvalidated,
-);
-
-const SNAPSHOT_SELECTORS = [
-  selectSettings,
-  selectRunningSession,
-  selectOwnedItems,
-  selectEntitlement,
-  selectIsMember,
-  selectToday,
-];
-
-const shouldPublish = (action, state, previousState) =>
-  selectIsLaunched(state) &&
-  (isPublishEvent(action) ||
-    SNAPSHOT_SELECTORS.some(select => select(state) !== select(previousState)));
+const shouldPublish = createUpdatePredicate({
+  events: [appForegrounded, recordsChanged, snapshotInvalidated],
+  selectors: [
+    selectSettings,
+    selectRunningSession,
+    selectOwnedItems,
+    selectEntitlement,
+    selectIsMember,
+    selectToday,
+  ],
+});
 
 const observeNativeEvents = async (_, listenerApi) => {
   const { dispatch, getState, take, extra: platform } = listenerApi;
-  const isOnboarded = () => selectSettings(getState()).onboardingDone;
   const subscriptions = [
     platform.commandQueue.subscribe(() => dispatch(applyQueuedCommands())),
     platform.incomingLinks.subscribe(url => {
       const route = getLinkRoute(url);
-      if (route && isOnboarded()) {
+      if (route && selectIsEnabled(getState())) {
         dispatch(screenRequested(route));
       }
     }),

@@ -1,6 +1,7 @@
 import { createSnapshot } from '../../services/extensions/snapshot';
-import { createTaskQueue } from '../../utils/createTaskQueue';
 import { logError } from '../../utils/errors';
+import { runExclusively } from '../../utils/runExclusively';
+import { selectIsEnabled, selectIsResetting } from '../launchSlice';
 import { selectEntitlement } from '../membership/membershipSlice';
 import { selectSettings } from '../settingsSlice';
 import { selectOwnedItems } from '../shop/ownedItemsSlice';
@@ -8,27 +9,25 @@ import { selectRunningSession } from '../visit/sessionSlice';
 import { drainCommandQueue } from './commandThunks';
 import { snapshotInvalidated } from './extensionEvents';
 
-const taskQueues = new WeakMap();
-
 /**
  * Returns a thunk that runs `task` exclusively. Native code applies the queued
  * commands to each snapshot, so one must not be published during a drain.
  */
-const runExclusively = task => (dispatch, getState, platform) => {
-  if (!taskQueues.has(platform)) {
-    taskQueues.set(platform, createTaskQueue());
-  }
-  return taskQueues.get(platform)(() => task(dispatch, getState, platform));
-};
+const createExclusiveThunk = task => (dispatch, getState, platform) =>
+  runExclusively(platform.commandQueue, () =>
+    task(dispatch, getState, platform),
+  );
 
-const selectIsOnboarded = state => selectSettings(state).onboardingDone;
+// Unlike `selectIsEnabled`, true during the launch, which drains the queue.
+const selectCanApplyCommands = state =>
+  selectSettings(state).onboardingDone && !selectIsResetting(state);
 
 /** Resolves to false when a failure may have left commands in the queue. */
 export const applyQueuedCommands = () =>
-  runExclusively(async (dispatch, getState) => {
+  createExclusiveThunk(async (dispatch, getState) => {
     try {
       if (
-        selectIsOnboarded(getState()) &&
+        selectCanApplyCommands(getState()) &&
         (await dispatch(drainCommandQueue())) > 0
       ) {
         dispatch(snapshotInvalidated());
@@ -41,9 +40,9 @@ export const applyQueuedCommands = () =>
   });
 
 export const publishSnapshot = () =>
-  runExclusively(async (_, getState, platform) => {
+  createExclusiveThunk(async (_, getState, platform) => {
     const state = getState();
-    if (selectIsOnboarded(state)) {
+    if (selectIsEnabled(state)) {
       const snapshot = await createSnapshot(platform, {
         settings: selectSettings(state),
         session: selectRunningSession(state),
@@ -56,4 +55,6 @@ export const publishSnapshot = () =>
 
 /** Removes the snapshot, the queued commands and the displayed timer. */
 export const clearExtensions = () =>
-  runExclusively((_, __, { systemSurfaces }) => systemSurfaces.clearAll());
+  createExclusiveThunk((_, __, { systemSurfaces }) =>
+    systemSurfaces.clearAll(),
+  );

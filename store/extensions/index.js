@@ -3,5 +3,5 @@ import { clearExtensions } from './extensionThunks';
 
 export const extensionsFeature = {
   registerListeners: registerExtensionListeners,
-  prepareReset: clearExtensions,
+  reset: { deleteData: clearExtensions, dataName: 'the widgets’ data' },
 };

@@ -2,11 +2,11 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { getSymptom, needsHealthPrompt } from '../../services/health/symptoms';
 import {
   appForegrounded,
-  appLaunched,
   recordsChanged,
   visitSaved,
   visitUpdated,
 } from '../events';
+import { createUpdatePredicate } from '../listenerPredicates';
 import { selectSettings } from '../settingsSlice';
 import { healthSlice, promptClosed, promptQueued } from './healthSlice';
 import {
@@ -15,35 +15,38 @@ import {
   reconcileHealth,
 } from './healthThunks';
 
+const updatePrompt = ({ payload }, { dispatch, getState }) => {
+  if (selectSettings(getState()).healthPromptOn && needsHealthPrompt(payload)) {
+    dispatch(promptQueued(payload.visit));
+  } else if (!getSymptom(payload.visit)) {
+    dispatch(promptClosed(payload.visit.id));
+  }
+};
+
 const registerListeners = startListening => {
-  const addListener = (events, effect) =>
+  const addListener = (predicate, effect) =>
     startListening({
-      matcher: isAnyOf(...events),
-      effect: ({ payload }, { dispatch, getState, extra: { health } }) => {
-        const settings = selectSettings(getState());
-        return health && settings.onboardingDone
-          ? effect({ payload, dispatch, settings })
-          : undefined;
-      },
+      predicate,
+      effect: (action, listenerApi) =>
+        listenerApi.extra.health && effect(action, listenerApi),
     });
 
-  addListener([visitSaved, visitUpdated], ({ payload, dispatch, settings }) => {
-    if (settings.healthPromptOn && needsHealthPrompt(payload)) {
-      dispatch(promptQueued(payload.visit));
-    } else if (!getSymptom(payload.visit)) {
-      dispatch(promptClosed(payload.visit.id));
-    }
-  });
-  addListener([appLaunched, appForegrounded], ({ dispatch }) =>
-    dispatch(checkAuthorization()),
+  addListener(isAnyOf(visitSaved, visitUpdated), updatePrompt);
+  addListener(
+    createUpdatePredicate({ events: [appForegrounded] }),
+    (_, { dispatch }) => dispatch(checkAuthorization()),
   );
-  addListener([appLaunched, appForegrounded, recordsChanged], ({ dispatch }) =>
-    dispatch(reconcileHealth()),
+  addListener(
+    createUpdatePredicate({ events: [appForegrounded, recordsChanged] }),
+    (_, { dispatch }) => dispatch(reconcileHealth()),
   );
 };
 
 export const healthFeature = {
   slices: [healthSlice],
   registerListeners,
-  prepareReset: deleteHealthSamples,
+  reset: {
+    deleteData: deleteHealthSamples,
+    dataName: 'the symptoms in Health',
+  },
 };

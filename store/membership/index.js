@@ -7,5 +7,5 @@ export { selectIsMember } from './membershipSlice';
 export const membershipFeature = {
   slices: [membershipSlice],
   registerListeners: registerMembershipListeners,
-  loadState: loadCachedEntitlement,
+  loadOptionalState: loadCachedEntitlement,
 };

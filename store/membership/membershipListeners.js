@@ -1,12 +1,9 @@
 import { clockUpdated } from '../clockSlice';
 import { appForegrounded, appReset } from '../events';
-import { selectIsLaunched } from '../launchSlice';
-import { selectSettings } from '../settingsSlice';
+import { selectIsEnabled } from '../launchSlice';
+import { createRisingPredicate } from '../listenerPredicates';
 import { selectIsMember } from './membershipSlice';
 import { refreshEntitlement } from './membershipThunks';
-
-const selectCanUseBilling = state =>
-  selectIsLaunched(state) && selectSettings(state).onboardingDone;
 
 const observeTransactions = async (_, listenerApi) => {
   listenerApi.cancelActiveListeners();
@@ -28,13 +25,12 @@ const hasJustExpired = (action, state, previousState) =>
 
 export const registerMembershipListeners = startListening => {
   startListening({
-    predicate: (_, state, previousState) =>
-      selectCanUseBilling(state) && !selectCanUseBilling(previousState),
+    predicate: createRisingPredicate(selectIsEnabled),
     effect: observeTransactions,
   });
   startListening({
     predicate: (action, state, previousState) =>
-      selectCanUseBilling(state) &&
+      selectIsEnabled(state) &&
       (appForegrounded.match(action) ||
         hasJustExpired(action, state, previousState)),
     effect: (_, { dispatch }) => dispatch(refreshEntitlement()),

@@ -1,6 +1,7 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { createReminderScheduler } from '../../services/reminders/createReminderScheduler';
 import { getReminderRoute } from '../../services/reminders/reminderPlan';
+import { createTaskQueue } from '../../utils/createTaskQueue';
 import { logError } from '../../utils/errors';
 import { selectTimeZone, selectToday } from '../clockSlice';
 import {
@@ -9,7 +10,8 @@ import {
   appReset,
   recordsChanged,
 } from '../events';
-import { selectIsLaunched } from '../launchSlice';
+import { selectIsEnabled } from '../launchSlice';
+import { createUpdatePredicate } from '../listenerPredicates';
 import { screenRequested } from '../screenRequestSlice';
 import { selectSettings } from '../settingsSlice';
 import { selectRunningSession } from '../visit/sessionSlice';
@@ -20,35 +22,23 @@ import {
 } from './remindersSlice';
 import { checkPermission } from './reminderThunks';
 
-const isSchedulingEvent = isAnyOf(
-  appLaunched,
-  appForegrounded,
-  recordsChanged,
-  schedulingRetried,
-);
-
-const PLAN_SELECTORS = [
-  selectSettings,
-  selectRunningSession,
-  selectTimeZone,
-  selectToday,
-];
-
-const selectIsActive = state =>
-  selectIsLaunched(state) && selectSettings(state).onboardingDone;
-
-const shouldReschedule = (action, state, previousState) =>
-  selectIsActive(state) &&
-  (isSchedulingEvent(action) ||
-    PLAN_SELECTORS.some(select => select(state) !== select(previousState)));
+const shouldReschedule = createUpdatePredicate({
+  events: [appForegrounded, recordsChanged, schedulingRetried],
+  selectors: [
+    selectSettings,
+    selectRunningSession,
+    selectTimeZone,
+    selectToday,
+  ],
+});
 
 const registerSchedulingListeners = startListening => {
   const scheduleReminders = createReminderScheduler();
-  let queueTail = Promise.resolve();
+  const enqueueTask = createTaskQueue();
 
   const reschedule = async ({ dispatch, getState, extra: platform }) => {
     await dispatch(checkPermission());
-    if (selectIsActive(getState())) {
+    if (selectIsEnabled(getState())) {
       const isExact = await scheduleReminders(platform, {
         settings: selectSettings(getState()),
         session: selectRunningSession(getState()),
@@ -58,15 +48,11 @@ const registerSchedulingListeners = startListening => {
   };
 
   // Operations run in order, so that an old plan never overwrites a newer one.
-  const createQueuedEffect = operation => (_, listenerApi) => {
-    queueTail = queueTail
-      .then(() => operation(listenerApi))
-      .catch(error => {
-        logError('Scheduling reminders', error);
-        listenerApi.dispatch(schedulingFailed());
-      });
-    return queueTail;
-  };
+  const createQueuedEffect = operation => (_, listenerApi) =>
+    enqueueTask(() => operation(listenerApi)).catch(error => {
+      logError('Scheduling reminders', error);
+      listenerApi.dispatch(schedulingFailed());
+    });
 
   startListening({
     predicate: shouldReschedule,
@@ -85,7 +71,7 @@ const registerTapListener = startListening =>
     effect: async (_, { dispatch, getState, take, extra: platform }) => {
       const unsubscribe = platform.notifications.subscribeToTaps(({ id }) => {
         const route = getReminderRoute(id);
-        if (route && selectIsActive(getState())) {
+        if (route && selectIsEnabled(getState())) {
           dispatch(screenRequested(route));
         }
       });

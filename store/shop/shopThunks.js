@@ -5,7 +5,7 @@ import {
   setItemEquipped,
 } from '../../services/shop/shopService';
 import { selectIsMember } from '../membership/membershipSlice';
-import { refreshRecords } from '../refreshRecords';
+import { refreshRolls } from '../refreshRecords';
 import { ownedItemsLoaded, selectOwnedItems } from './ownedItemsSlice';
 
 const areListsEqual = (first, second) =>
@@ -27,7 +27,7 @@ const runItemChange =
       isMember: selectIsMember(getState()),
     });
     await dispatch(refreshOwnedItems());
-    await dispatch(refreshRecords());
+    await dispatch(refreshRolls());
   };
 
 export const buyItem = itemId => runItemChange(purchaseItem, { itemId });

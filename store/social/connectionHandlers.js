@@ -4,7 +4,7 @@ import {
   describeOutboxItem,
 } from '../../services/social/socialText';
 import { getUserMessage } from '../../utils/errors';
-import { refreshRecords } from '../refreshRecords';
+import { refreshRolls } from '../refreshRecords';
 import { selectToast, toastShown } from '../toastSlice';
 import { selectSyncErrorMessage } from './socialSelectors';
 import { noteDelivered, presenceSent, socialStateChanged } from './socialSlice';
@@ -33,7 +33,7 @@ export const createConnectionHandlers = (dispatch, getState) => {
           return;
         }
         showNews({ message: `Sent ${describeOutboxItem(item)}` });
-        await dispatch(refreshRecords());
+        await dispatch(refreshRolls());
       },
       onRefused: (item, reason) =>
         showNews({
@@ -42,7 +42,7 @@ export const createConnectionHandlers = (dispatch, getState) => {
         }),
     },
     onGiftsCredited: async newGifts => {
-      await dispatch(refreshRecords());
+      await dispatch(refreshRolls());
       if (newGifts.length > 0) {
         showNews({ message: describeNewGifts(newGifts) });
       }

@@ -1,4 +1,4 @@
-import { loadSocialState, prepareSocialReset } from './lifecycleThunks';
+import { leaveServer, loadSocialState } from './lifecycleThunks';
 import { runtimeMiddleware } from './runtimeMiddleware';
 import { registerSocialListeners } from './socialListeners';
 import { socialSlice } from './socialSlice';
@@ -7,6 +7,6 @@ export const socialFeature = {
   slices: [socialSlice],
   middleware: [runtimeMiddleware],
   registerListeners: registerSocialListeners,
-  loadState: loadSocialState,
-  prepareReset: prepareSocialReset,
+  loadOptionalState: loadSocialState,
+  reset: { deleteData: leaveServer, dataName: 'your profile on our server' },
 };

@@ -3,8 +3,7 @@ import { deleteRetiredProfiles } from '../../services/social/deleteRetiredProfil
 import { openConnection } from '../../services/social/openConnection';
 import { readSocialState } from '../../services/social/storedState';
 import { createRetryingTask } from '../../utils/createRetryingTask';
-import { logError } from '../../utils/errors';
-import { selectIsLaunched } from '../launchSlice';
+import { selectIsEnabled } from '../launchSlice';
 import { selectSettings } from '../settingsSlice';
 import { selectRunningSession } from '../visit/sessionSlice';
 import { createConnectionHandlers } from './connectionHandlers';
@@ -15,12 +14,12 @@ export const loadSocialState = () => (dispatch, _, platform) => {
   dispatch(socialStateChanged(readSocialState(platform)));
 };
 
-/** Opens the connection, unless it is open or onboarding is not done. */
-export const connect = () => (dispatch, getState, platform) => {
+/** Opens the connection, unless it is open or features are disabled. */
+export const ensureConnection = () => (dispatch, getState, platform) => {
   const runtime = dispatch(runtimeRequested());
   const state = getState();
-  const { onboardingDone, presenceOn } = selectSettings(state);
-  if (!runtime.connection && onboardingDone && selectIsLaunched(state)) {
+  const { presenceOn } = selectSettings(state);
+  if (!runtime.connection && selectIsEnabled(state)) {
     runtime.connection = openConnection(platform, {
       resumedSession: presenceOn ? selectRunningSession(state) : null,
       handlers: createConnectionHandlers(dispatch, getState),
@@ -52,26 +51,14 @@ export const startSocial = () => (dispatch, _, platform) => {
     );
   }
   runtime.deletionTask.trigger();
-  dispatch(connect());
 };
 
 /** Stops all traffic as this user, then starts to leave the server. */
-export const prepareSocialReset = () => async (dispatch, _, platform) => {
+export const leaveServer = () => async (dispatch, _, platform) => {
   const runtime = dispatch(runtimeRequested());
   const { connection } = runtime;
   runtime.connection = null;
   await connection?.close();
-  try {
-    await retireIdentity(platform.secureStore);
-  } catch (error) {
-    // An identity that stays unreadable must not block the wipe for ever.
-    if (!runtime.hasResetFailed) {
-      runtime.hasResetFailed = true;
-      dispatch(connect());
-      throw error;
-    }
-    logError('Retiring the identity', error);
-  }
-  runtime.hasResetFailed = false;
+  await retireIdentity(platform.secureStore);
   runtime.deletionTask?.trigger();
 };

@@ -8,11 +8,11 @@ export const runtimeRequested = createAction('social/runtimeRequested');
  * which do not belong in the state.
  */
 export const runtimeMiddleware = () => {
-  const runtime = {
-    connection: null,
-    deletionTask: null,
-    hasResetFailed: false,
-  };
+  const runtime = { connection: null, deletionTask: null };
   return next => action =>
     runtimeRequested.match(action) ? runtime : next(action);
 };
+
+/** A thunk that returns the connection's commands, or undefined while it is closed. */
+export const getCommands = () => dispatch =>
+  dispatch(runtimeRequested()).connection?.commands;

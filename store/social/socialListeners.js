@@ -6,17 +6,11 @@ import {
   sessionFinished,
   sessionStarted,
 } from '../events';
+import { selectIsEnabled } from '../launchSlice';
+import { createRisingPredicate } from '../listenerPredicates';
 import { selectSettings } from '../settingsSlice';
-import { connect, resumeSocial, startSocial } from './lifecycleThunks';
-import { runtimeRequested } from './runtimeMiddleware';
-
-const getCommands = dispatch =>
-  dispatch(runtimeRequested()).connection?.commands;
-
-/** Returns a predicate that is true when the setting `key` becomes `value`. */
-const onSettingChange = (key, value) => (_, state, previousState) =>
-  selectSettings(state)[key] === value &&
-  selectSettings(previousState)[key] !== value;
+import { ensureConnection, resumeSocial, startSocial } from './lifecycleThunks';
+import { getCommands } from './runtimeMiddleware';
 
 export const registerSocialListeners = startListening => {
   startListening({
@@ -24,8 +18,8 @@ export const registerSocialListeners = startListening => {
     effect: (_, { dispatch }) => dispatch(startSocial()),
   });
   startListening({
-    predicate: onSettingChange('onboardingDone', true),
-    effect: (_, { dispatch }) => dispatch(connect()),
+    predicate: createRisingPredicate(selectIsEnabled),
+    effect: (_, { dispatch }) => dispatch(ensureConnection()),
   });
   startListening({
     actionCreator: appForegrounded,
@@ -36,17 +30,20 @@ export const registerSocialListeners = startListening => {
     actionCreator: sessionStarted,
     effect: async ({ payload: session }, { dispatch, getState }) => {
       if (selectSettings(getState()).presenceOn) {
-        await getCommands(dispatch)?.reportSitting(session);
+        await dispatch(getCommands())?.reportSitting(session);
       }
     },
   });
-  const reportStood = (_, { dispatch }) => getCommands(dispatch)?.reportStood();
+  const reportStood = (_, { dispatch }) =>
+    dispatch(getCommands())?.reportStood();
   startListening({
     matcher: isAnyOf(sessionFinished, sessionCancelled),
     effect: reportStood,
   });
   startListening({
-    predicate: onSettingChange('presenceOn', false),
+    predicate: createRisingPredicate(
+      state => !selectSettings(state).presenceOn,
+    ),
     effect: reportStood,
   });
 };

@@ -1,17 +1,10 @@
 import { selectIsMember } from '../membership/membershipSlice';
-import { connect } from './lifecycleThunks';
-import { runtimeRequested } from './runtimeMiddleware';
+import { getCommands } from './runtimeMiddleware';
 import { friendWallLoaded } from './socialSlice';
-
-// A "Delete all data" that failed leaves the connection closed, so this reopens it.
-const getCommands = dispatch => {
-  dispatch(connect());
-  return dispatch(runtimeRequested()).connection?.commands;
-};
 
 /** Returns a thunk creator that calls the connection's command `name`. */
 const defineCommandThunk = name => argument => async dispatch =>
-  getCommands(dispatch)[name](argument);
+  dispatch(getCommands())[name](argument);
 
 export const renameProfile = defineCommandThunk('renameProfile');
 export const addFriend = defineCommandThunk('addFriend');
@@ -40,4 +33,4 @@ export const loadFriendWall = ownerId => async dispatch => {
 
 /** Updates the profile, friends, wall and gifts. Never rejects. */
 export const refreshSocial = () => async dispatch =>
-  getCommands(dispatch)?.refresh();
+  dispatch(getCommands())?.refresh();

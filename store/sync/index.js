@@ -1,10 +1,10 @@
 import { registerSyncListeners } from './syncListeners';
 import { syncSlice } from './syncSlice';
-import { loadSyncStatus, prepareSyncReset } from './syncThunks';
+import { deleteCloudCopy, loadSyncStatus } from './syncThunks';
 
 export const syncFeature = {
   slices: [syncSlice],
   registerListeners: registerSyncListeners,
-  loadState: loadSyncStatus,
-  prepareReset: prepareSyncReset,
+  loadOptionalState: loadSyncStatus,
+  reset: { deleteData: deleteCloudCopy, dataName: 'your iCloud copy' },
 };

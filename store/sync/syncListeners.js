@@ -9,14 +9,12 @@ import {
   appReset,
   recordsChanged,
 } from '../events';
-import { selectIsLaunched } from '../launchSlice';
+import { createUpdatePredicate } from '../listenerPredicates';
 import { selectIsSyncEnabled, syncFailed, syncStarted } from './syncSlice';
 import { completeDeletions, runSync } from './syncThunks';
 
 const CHANGE_DELAY_MS = 3 * MS_PER_SECOND;
 const RETRY_DELAY_MS = MS_PER_MINUTE;
-
-const canSync = state => selectIsLaunched(state) && selectIsSyncEnabled(state);
 
 export const registerSyncListeners = startListening => {
   // A pending deletion also runs before onboarding, which follows a reset.
@@ -27,9 +25,10 @@ export const registerSyncListeners = startListening => {
   });
 
   startListening({
-    predicate: (action, state, previousState) =>
-      appForegrounded.match(action) ||
-      (canSync(state) && !canSync(previousState)),
+    predicate: createUpdatePredicate({
+      events: [appForegrounded],
+      selectors: [selectIsSyncEnabled],
+    }),
     effect: (_, { dispatch }) => dispatch(runSync()),
   });
 

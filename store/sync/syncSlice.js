@@ -1,4 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { selectIsEnabled } from '../launchSlice';
 import { selectSettings } from '../settingsSlice';
 
 export const syncSlice = createSlice({
@@ -30,7 +31,5 @@ export const { syncStarted, syncEnded, syncFailed, syncStatusChanged } =
 
 export const selectSyncStatus = state => state.sync;
 
-export const selectIsSyncEnabled = state => {
-  const { syncOn, onboardingDone } = selectSettings(state);
-  return syncOn && onboardingDone;
-};
+export const selectIsSyncEnabled = state =>
+  selectIsEnabled(state) && selectSettings(state).syncOn;

@@ -56,9 +56,7 @@ export const runSync =
     }
     dispatch(syncEnded());
     if (hasChanges) {
-      await dispatch(refreshRecords()).catch(error =>
-        logError('Refreshing after a sync', error),
-      );
+      await dispatch(refreshRecords());
     }
   };
 
@@ -96,7 +94,7 @@ export const turnOnSync = () => async dispatch => {
 };
 
 /** Cancels a running sync. The next launch deletes the copy, without blocking. */
-export const prepareSyncReset = () => async (dispatch, _, platform) => {
+export const deleteCloudCopy = () => async (dispatch, _, platform) => {
   if (platform.cloudKit) {
     dispatch(turnOffSync());
     await scheduleCopyDeletion(platform);

@@ -3,8 +3,6 @@ import {
   createIdentity,
   loadIdentity,
 } from '../../repositories/social/identityRepository';
-import { createStore } from '../../store/createStore';
-import { launchApp } from '../../store/lifecycleThunks';
 import { toLocalDate } from '../../utils/dates';
 import { createId } from '../../utils/ids';
 import { createSocialFakes } from '../fakes/social';
@@ -44,18 +42,6 @@ export const createFriendship = async ({ balance = 0, ...options } = {}) => {
   return { platform, user, friend };
 };
 
-/** Runs the promises that are ready, and the timers due within `durationMs`. */
-export const flushTasks = (durationMs = 1) =>
-  jest.advanceTimersByTimeAsync(durationMs);
-
-/** Launches a store with no screens, and lets its first sync finish. */
-export const launchStore = async platform => {
-  const store = createStore(platform);
-  await store.dispatch(launchApp());
-  await flushTasks();
-  return store;
-};
-
 /** Returns `platform` with the same storage and server, and no old subscriptions. */
 export const restartPlatform = platform => {
   // Clearing the timers also resets the fake clock.
@@ -66,7 +52,7 @@ export const restartPlatform = platform => {
 };
 
 /** `route` is a method and a path, such as 'POST /gifts'. */
-export const isRoute = (request, route) =>
+const isRoute = (request, route) =>
   `${request.method} ${request.path}` === route;
 
 export const listRequests = (platform, route) =>

@@ -9,7 +9,7 @@ const MAX_IMAGE_HEIGHT = 600;
 const BLANK_PATTERN = /[\s\u0000-\u001f\u007f-\u009f]+/g;
 
 /** Collapses blank space. Line breaks beyond `MAX_PARAGRAPH_COUNT` become slashes. */
-export const normalizeNote = note => {
+const normalizeNote = note => {
   const paragraphs = note
     .normalize('NFC')
     .split(/[\r\n\u2028\u2029]/)

@@ -1,7 +1,7 @@
 import { shareTemporaryFile } from '../../../services/files/temporaryFiles';
-import { backupFeature } from '../../../store/backup';
 import { createStore } from '../../../store/createStore';
 import { launchApp } from '../../../store/lifecycleThunks';
+import { deleteAllData } from '../../../store/resetThunks';
 import { MS_PER_DAY } from '../../../utils/dates';
 import { createTestPlatform } from '../../helpers/createTestPlatform';
 
@@ -21,7 +21,7 @@ test.each([
 test('a reset deletes a new file', async () => {
   const platform = await createTestPlatform();
   await shareTemporaryFile(platform, FILE);
-  await createStore(platform).dispatch(backupFeature.prepareReset());
+  await createStore(platform).dispatch(deleteAllData());
   expect(platform.files.listPaths()).toEqual([]);
 });
 

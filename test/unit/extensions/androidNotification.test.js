@@ -6,7 +6,8 @@ import { addNotifeeEventHandler } from '../../../platform/reminders/notifeeEvent
 import { startSession } from '../../../services/visit/sessionService';
 import { createTestPlatform } from '../../helpers/createTestPlatform';
 import { setTime } from '../../helpers/time';
-import { launchStore, readSessions } from './helpers';
+import { launchStore } from '../../helpers/store';
+import { readSessions } from './helpers';
 
 jest.mock('../../../platform/reminders/notifeeEvents');
 jest.mock('@notifee/react-native', () => ({

@@ -11,12 +11,8 @@ import { createTestPlatform } from '../../helpers/createTestPlatform';
 import { silenceWarnings } from '../../helpers/logging';
 import { setTime } from '../../helpers/time';
 import { listAllVisits, logVisits } from '../../helpers/visits';
-import {
-  flushListeners,
-  launchStore,
-  queueCommand,
-  readSessions,
-} from './helpers';
+import { flushTasks, launchStore } from '../../helpers/store';
+import { queueCommand, readSessions } from './helpers';
 
 const START = { type: 'start' };
 const FINISH = { type: 'finish' };
@@ -69,7 +65,7 @@ test('a signalled command is applied at once', async () => {
   const store = await launchStore(platform);
 
   platform.commandQueue.appendCommand(START);
-  await flushListeners();
+  await flushTasks();
 
   expect(selectRunningSession(store.getState())).not.toBeNull();
 });
@@ -79,7 +75,7 @@ test('a signalled command goes to the latest store when an earlier one is alive'
   const store = await launchStore(platform);
 
   platform.commandQueue.appendCommand(START);
-  await flushListeners();
+  await flushTasks();
 
   expect(selectRunningSession(store.getState())).not.toBeNull();
 });
@@ -115,7 +111,7 @@ test('a Finish does not end a session that started after it', async () => {
     ...FINISH,
     occurredAt: Date.now() - 1,
   });
-  await flushListeners();
+  await flushTasks();
 
   expect(await readSessions(platform)).toMatchObject([{ state: 'running' }]);
 });
@@ -218,7 +214,7 @@ test('a command that is queued during "Delete all data" does not survive it', as
   });
 
   await store.dispatch(deleteAllData());
-  await flushListeners();
+  await flushTasks();
   store.dispatch(updateSettings({ onboardingDone: true }));
   await store.dispatch(advanceClock());
 

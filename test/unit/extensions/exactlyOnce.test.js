@@ -13,7 +13,8 @@ import { createTestPlatform } from '../../helpers/createTestPlatform';
 import { silenceWarnings } from '../../helpers/logging';
 import { setTime, TEST_START_TIME } from '../../helpers/time';
 import { listAllVisits } from '../../helpers/visits';
-import { launchStore, queueCommand, readSessions } from './helpers';
+import { launchStore } from '../../helpers/store';
+import { queueCommand, readSessions } from './helpers';
 
 let platform;
 

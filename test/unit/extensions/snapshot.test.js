@@ -10,14 +10,14 @@ import { toDayNumber } from '../../../utils/dates';
 import { createTestPlatform } from '../../helpers/createTestPlatform';
 import { grantMembership } from '../../helpers/membership';
 import { seedVisits } from '../../helpers/visits';
-import { flushListeners, launchStore } from './helpers';
+import { flushTasks, launchStore } from '../../helpers/store';
 
 const TODAY = toDayNumber('2026-06-17');
 
 let platform;
 
 const readSnapshot = async () => {
-  await flushListeners();
+  await flushTasks();
   return platform.systemSurfaces.getSnapshot();
 };
 
@@ -64,7 +64,7 @@ test('turning the lock on removes the summary', async () => {
 
 test('a session that was running at launch is published', async () => {
   await (await launchStore(platform)).dispatch(startSession());
-  await flushListeners();
+  await flushTasks();
   await platform.systemSurfaces.clearAll();
 
   await launchStore(platform);

@@ -2,7 +2,8 @@ import NetInfo from '@react-native-community/netinfo';
 import { SOCIAL_POLL_INTERVAL_MS } from '../../../constants/social';
 import { createNetwork } from '../../../platform/social/createNetwork';
 import { createPollingPush } from '../../../platform/social/createPollingPush';
-import { createFriendship, flushTasks } from '../../helpers/social';
+import { createFriendship } from '../../helpers/social';
+import { flushTasks } from '../../helpers/store';
 
 jest.mock('@react-native-community/netinfo', () => ({
   configure: jest.fn(),

@@ -9,12 +9,8 @@ import {
 } from '../../../store/social/socialThunks';
 import { MS_PER_DAY } from '../../../utils/dates';
 import { silenceWarnings } from '../../helpers/logging';
-import {
-  createFriendship,
-  flushTasks,
-  launchStore,
-  restartPlatform,
-} from '../../helpers/social';
+import { createFriendship, restartPlatform } from '../../helpers/social';
+import { flushTasks, launchStore } from '../../helpers/store';
 
 let platform, user, friend, store;
 
@@ -96,7 +92,7 @@ describe('with an unreadable identity', () => {
   beforeEach(() => platform.secureStore.failWhen(name => name === 'getItem'));
 
   test('the first attempt fails, so that a retry can still leave', async () => {
-    await expect(deleteAll()).rejects.toThrow('keychain');
+    await expect(deleteAll()).rejects.toThrow('your profile');
     platform.secureStore.stopFailing();
     await deleteAll();
 
@@ -104,7 +100,7 @@ describe('with an unreadable identity', () => {
   });
 
   test('the second attempt wipes the phone regardless', async () => {
-    await expect(deleteAll()).rejects.toThrow('keychain');
+    await expect(deleteAll()).rejects.toThrow('your profile');
     await deleteAll();
 
     expect(await readBalance(platform.database)).toBe(0);

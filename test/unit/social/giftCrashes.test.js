@@ -7,12 +7,8 @@ import { refreshSocial, sendGift } from '../../../store/social/socialThunks';
 import { selectBalance } from '../../../store/walletSlice';
 import { MS_PER_MINUTE } from '../../../utils/dates';
 import { silenceWarnings } from '../../helpers/logging';
-import {
-  createFriendship,
-  flushTasks,
-  launchStore,
-  restartPlatform,
-} from '../../helpers/social';
+import { createFriendship, restartPlatform } from '../../helpers/social';
+import { flushTasks, launchStore } from '../../helpers/store';
 import { createCrashingPlatform } from './createCrashingPlatform';
 
 silenceWarnings();

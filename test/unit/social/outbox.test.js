@@ -14,12 +14,11 @@ import { getRetryDelayMs } from '../../../utils/createRetryingTask';
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '../../../utils/dates';
 import {
   createFriendship,
-  flushTasks,
   injectRouteFault,
-  launchStore,
   listRequests,
   restartPlatform,
 } from '../../helpers/social';
+import { flushTasks, launchStore } from '../../helpers/store';
 import { setTime } from '../../helpers/time';
 
 let platform, friend, store;

@@ -6,12 +6,8 @@ import {
 } from '../../../store/visit/sessionThunks';
 import { MS_PER_MINUTE } from '../../../utils/dates';
 import { createTestPlatform } from '../../helpers/createTestPlatform';
-import {
-  flushTasks,
-  launchStore,
-  listRequests,
-  restartPlatform,
-} from '../../helpers/social';
+import { listRequests, restartPlatform } from '../../helpers/social';
+import { flushTasks, launchStore } from '../../helpers/store';
 
 let platform, store;
 

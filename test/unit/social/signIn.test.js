@@ -5,12 +5,8 @@ import { updateSettings } from '../../../store/settingsSlice';
 import { selectProfile } from '../../../store/social/socialSelectors';
 import { MS_PER_MINUTE } from '../../../utils/dates';
 import { createTestPlatform } from '../../helpers/createTestPlatform';
-import {
-  flushTasks,
-  injectRouteFault,
-  launchStore,
-  listRequests,
-} from '../../helpers/social';
+import { injectRouteFault, listRequests } from '../../helpers/social';
+import { flushTasks, launchStore } from '../../helpers/store';
 
 let platform;
 

@@ -1,4 +1,5 @@
 import { findTombstone } from '../../../repositories/visit/tombstoneRepository';
+import { getNextUpdatedAt } from '../../../services/merge/versionOrder';
 import {
   finishSession,
   loadSessions,
@@ -155,8 +156,8 @@ test('a deleted visit leaves only a tombstone', async () => {
   expect(await listAllVisits(platform)).toEqual([]);
   expect(await findTombstone(platform.database, visit.id)).toEqual({
     id: visit.id,
-    updatedAt: visit.updatedAt + 1,
-    deletedAt: visit.updatedAt + 1,
+    updatedAt: getNextUpdatedAt(visit),
+    deletedAt: Date.now(),
   });
 });
 
