@@ -1,22 +1,25 @@
-import { useEffect, useState } from 'react';
+import { useSyncExternalStore } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Returns true while the system's Reduce Motion setting is on. */
-export const useReducedMotion = () => {
-  const [isReduced, setIsReduced] = useState(false);
+// The system answers asynchronously. Keeping its last answer lets a component
+// that animates on mount, such as a sheet, respect the setting.
+let isMotionReduced = false;
 
-  useEffect(() => {
-    AccessibilityInfo.isReduceMotionEnabled().then(isEnabled => {
-      if (isEnabled) {
-        setIsReduced(true);
-      }
-    });
-    const subscription = AccessibilityInfo.addEventListener(
-      'reduceMotionChanged',
-      setIsReduced,
-    );
-    return () => subscription.remove();
-  }, []);
+const getSnapshot = () => isMotionReduced;
 
-  return isReduced;
+const subscribe = onChange => {
+  const storeValue = isEnabled => {
+    isMotionReduced = Boolean(isEnabled);
+    onChange();
+  };
+  AccessibilityInfo.isReduceMotionEnabled().then(storeValue);
+  const subscription = AccessibilityInfo.addEventListener(
+    'reduceMotionChanged',
+    storeValue,
+  );
+  return () => subscription.remove();
 };
+
+/** Returns true while the system's Reduce Motion setting is on. */
+export const useReducedMotion = () =>
+  useSyncExternalStore(subscribe, getSnapshot);

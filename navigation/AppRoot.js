@@ -2,6 +2,7 @@ import { HealthPrompt } from '../components/health/HealthPrompt';
 import { ToastHost } from '../components/layout/ToastHost';
 import { LockCover } from '../components/security/LockCover';
 import { LogVisitSheet } from '../components/visit/LogVisitSheet';
+import { OpenModalProvider } from '../context/OpenModalContext';
 import { useAppLifecycle } from '../hooks/useAppLifecycle';
 import { RecoveryScreen } from '../screens/RecoveryScreen';
 import { RootNavigator } from './RootNavigator';
@@ -17,12 +18,12 @@ export const AppRoot = () => {
     return <RecoveryScreen message={errorMessage} onRetry={retryLaunch} />;
   }
   return (
-    <>
+    <OpenModalProvider>
       <RootNavigator />
       <LogVisitSheet />
       <HealthPrompt />
       <ToastHost />
       <LockCover />
-    </>
+    </OpenModalProvider>
   );
 };

@@ -1,8 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { AppText } from '../components/common/AppText';
 import { Icon } from '../components/common/Icon';
 import { Touchable } from '../components/common/Touchable';
 import { colors, fonts, spacing } from '../theme';
+
+// iOS has no trait for the "tab" role. It reads buttons in a "tabbar" as tabs.
+const BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export const TabBar = ({ state, descriptors, navigation, insets }) => {
   const selectTab = route => {
@@ -15,7 +19,10 @@ export const TabBar = ({ state, descriptors, navigation, insets }) => {
   };
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      accessibilityRole={BAR_ROLE}
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
       {state.routes.map((route, index) => {
         const isSelected = index === state.index;
         const { icon, selectedIcon } = descriptors[route.key].options;
@@ -23,7 +30,7 @@ export const TabBar = ({ state, descriptors, navigation, insets }) => {
         return (
           <Touchable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             label={route.name}
             aria-selected={isSelected}
             onPress={() => selectTab(route)}

@@ -1,7 +1,8 @@
-import { useEffect, useImperativeHandle, useRef } from 'react';
+import { useContext, useEffect, useImperativeHandle, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import RBSheet from 'react-native-raw-bottom-sheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { OpenModalContext } from '../../context/OpenModalContext';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { colors, radii, spacing } from '../../theme';
 import { ModalRoot } from './ModalRoot';
@@ -9,21 +10,30 @@ import { ModalRoot } from './ModalRoot';
 const ANIMATION_DURATION_MS = 200;
 
 /**
- * A sheet that opens when mounted. `onClose` is called after it has closed by a
- * drag, the back button or `ref.close()`. Render its dialogs inside `children`.
+ * A sheet that opens once it is mounted and no other modal is open. `onClose` is
+ * called after it has closed by a drag, the back button or `ref.close()`. Render
+ * its dialogs inside `children`.
  */
 export const BottomSheet = ({ ref, label, onClose, children }) => {
   const sheetRef = useRef(null);
+  const hasOpenedRef = useRef(false);
+  const { isModalOpen } = useContext(OpenModalContext);
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const duration = useReducedMotion() ? 0 : ANIMATION_DURATION_MS;
+  const isMotionReduced = useReducedMotion();
 
   // The library's drag handler keeps the first `onClose` that it is given.
   const onCloseRef = useRef(onClose);
   useEffect(() => {
     onCloseRef.current = onClose;
   });
-  useEffect(() => sheetRef.current.open(), []);
+  // iOS silently drops a modal that is presented while another one is open.
+  useEffect(() => {
+    if (!isModalOpen && !hasOpenedRef.current) {
+      hasOpenedRef.current = true;
+      sheetRef.current.open();
+    }
+  }, [isModalOpen]);
   useImperativeHandle(ref, () => ({ close: () => sheetRef.current?.close() }));
 
   return (
@@ -32,8 +42,9 @@ export const BottomSheet = ({ ref, label, onClose, children }) => {
       draggable
       closeOnPressBack
       height={height}
-      openDuration={duration}
-      closeDuration={duration}
+      openDuration={isMotionReduced ? 0 : ANIMATION_DURATION_MS}
+      // Never 0: a nested dialog must be gone before iOS dismisses the sheet.
+      closeDuration={ANIMATION_DURATION_MS}
       onClose={() => onCloseRef.current()}
       customAvoidingViewProps={{ behavior: 'padding' }}
       customModalProps={{

@@ -1,19 +1,12 @@
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../theme';
 import { AppText } from './AppText';
+import { ScrollContent } from './ScrollContent';
 
 /** A dialog's scrim and card, filling its parent. `Dialog` adds the modal. */
 export const DialogPanel = ({ art, title, message, children }) => (
   <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.scrollContent}
-    >
+    <ScrollContent contentStyle={styles.scrollContent}>
       <View style={styles.card}>
         {art && <View style={styles.art}>{art}</View>}
         <AppText variant="heading" align="center" role="heading">
@@ -26,17 +19,15 @@ export const DialogPanel = ({ art, title, message, children }) => (
         )}
         <View style={styles.content}>{children}</View>
       </View>
-    </ScrollView>
+    </ScrollContent>
   </KeyboardAvoidingView>
 );
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: colors.scrim },
   scrollContent: {
-    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.screen,
     paddingVertical: 60,
   },
   card: {

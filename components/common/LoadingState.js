@@ -2,8 +2,13 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../theme';
 
 export const LoadingState = ({ label = 'Loading' }) => (
-  <View style={styles.container}>
-    <ActivityIndicator size="large" color={colors.accent} aria-label={label} />
+  <View
+    accessible
+    role="progressbar"
+    aria-label={label}
+    style={styles.container}
+  >
+    <ActivityIndicator size="large" color={colors.accent} aria-hidden />
   </View>
 );
 

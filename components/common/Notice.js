@@ -18,44 +18,53 @@ export const Notice = ({
   message,
   onDismiss,
   children,
-}) => (
-  <View style={[styles.card, { backgroundColor: colors[TONES[tone].surface] }]}>
-    <Icon name={icon} color={TONES[tone].color} />
-    <View style={styles.content}>
-      {title && <AppText variant="label">{title}</AppText>}
-      <AppText color="textSecondary" style={styles.message}>
-        {message}
-      </AppText>
+}) => {
+  const { color, surface } = TONES[tone];
+  const messageText = (
+    <AppText color="textSecondary" style={styles.message}>
+      {message}
+    </AppText>
+  );
+
+  return (
+    <View style={[styles.card, { backgroundColor: colors[surface] }]}>
+      <View style={styles.header}>
+        <Icon name={icon} color={color} />
+        <View style={styles.title}>
+          {title ? <AppText variant="label">{title}</AppText> : messageText}
+        </View>
+        {onDismiss && (
+          <IconButton
+            icon="close"
+            size={20}
+            color="textSecondary"
+            label={`Dismiss: ${title ?? message}`}
+            onPress={onDismiss}
+            style={styles.dismissButton}
+          />
+        )}
+      </View>
+      {title ? messageText : null}
       {children && <View style={styles.actions}>{children}</View>}
     </View>
-    {onDismiss && (
-      <IconButton
-        icon="close"
-        size={20}
-        color="textSecondary"
-        label={`Dismiss: ${title ?? message}`}
-        onPress={onDismiss}
-        style={styles.dismissButton}
-      />
-    )}
-  </View>
-);
+  );
+};
 
 const styles = StyleSheet.create({
   card: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: spacing.md,
+    gap: spacing.xs,
     padding: spacing.lg - 2,
     borderRadius: radii.card,
   },
-  content: { flex: 1, gap: 2 },
+  header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  title: { flex: 1 },
   message: { fontSize: 14, lineHeight: 20 },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: spacing.screen,
+    marginTop: -spacing.xs,
     marginBottom: -spacing.sm,
   },
-  dismissButton: { margin: -11 },
+  dismissButton: { margin: -11, marginLeft: -spacing.xs },
 });

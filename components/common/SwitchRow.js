@@ -15,7 +15,8 @@ export const SwitchRow = ({
     {icon && <Icon name={icon} color="link" />}
     <RowText title={title} description={description} />
     <Switch
-      aria-label={title}
+      // The native switch ignores `aria-label`.
+      accessibilityLabel={title}
       value={value}
       disabled={disabled}
       onValueChange={onChange}
@@ -23,6 +24,7 @@ export const SwitchRow = ({
       thumbColor={colors.textPrimary}
       trackColor={{ false: colors.textOnLightMuted, true: colors.accent }}
       ios_backgroundColor={colors.textOnLightMuted}
+      style={styles.switch}
     />
   </View>
 );
@@ -35,4 +37,6 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     paddingVertical: spacing.xs,
   },
+  // iOS aligns a switch to the start of its row by default.
+  switch: { alignSelf: 'center' },
 });

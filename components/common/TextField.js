@@ -1,4 +1,6 @@
+import { useContext, useRef } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { FocusedFieldContext } from '../../context/FocusedFieldContext';
 import { colors, fonts, radii, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
@@ -10,36 +12,54 @@ export const TextField = ({
   error,
   style,
   inputStyle,
+  onFocus,
+  onBlur,
   ...inputProps
-}) => (
-  <View style={[styles.field, style]}>
-    <View style={styles.labelRow}>
-      <AppText variant="caption" color="textSecondary" style={styles.label}>
-        {label}
-      </AppText>
-      {counter && (
-        <AppText variant="caption" color={error ? 'danger' : 'textMuted'}>
-          {counter}
+}) => {
+  const fieldRef = useRef(null);
+  const setFocusedField = useContext(FocusedFieldContext);
+
+  const handleFocus = event => {
+    setFocusedField(fieldRef.current);
+    onFocus?.(event);
+  };
+  const handleBlur = event => {
+    setFocusedField(null);
+    onBlur?.(event);
+  };
+
+  return (
+    <View ref={fieldRef} collapsable={false} style={[styles.field, style]}>
+      <View style={styles.labelRow}>
+        <AppText variant="caption" color="textSecondary" style={styles.label}>
+          {label}
         </AppText>
-      )}
+        {counter && (
+          <AppText variant="caption" color={error ? 'danger' : 'textMuted'}>
+            {counter}
+          </AppText>
+        )}
+      </View>
+      <TextInput
+        aria-label={label}
+        keyboardAppearance="dark"
+        maxFontSizeMultiplier={2}
+        placeholderTextColor={colors.textMuted}
+        selectionColor={colors.accent}
+        style={[
+          styles.input,
+          inputProps.multiline && styles.multilineInput,
+          error && styles.invalidInput,
+          inputStyle,
+        ]}
+        onFocus={handleFocus}
+        onBlur={handleBlur}
+        {...inputProps}
+      />
+      <FieldError message={error} />
     </View>
-    <TextInput
-      aria-label={label}
-      keyboardAppearance="dark"
-      maxFontSizeMultiplier={2}
-      placeholderTextColor={colors.textMuted}
-      selectionColor={colors.accent}
-      style={[
-        styles.input,
-        inputProps.multiline && styles.multilineInput,
-        error && styles.invalidInput,
-        inputStyle,
-      ]}
-      {...inputProps}
-    />
-    <FieldError message={error} />
-  </View>
-);
+  );
+};
 
 const styles = StyleSheet.create({
   field: { gap: spacing.xs + 2 },

@@ -6,12 +6,17 @@ import { formatCount, formatInteger } from '../../utils/format';
 import { RollIcon } from '../art/RollIcon';
 import { AppText } from '../common/AppText';
 
-const MIN_ABBREVIATED_BALANCE = 100000;
+const MIN_ABBREVIATED_BALANCE = 100_000;
+const MILLION = 1_000_000;
 
-const formatBalance = balance =>
-  balance < MIN_ABBREVIATED_BALANCE
+const formatBalance = balance => {
+  if (balance >= MILLION) {
+    return `${Math.floor((10 * balance) / MILLION) / 10}M`;
+  }
+  return balance < MIN_ABBREVIATED_BALANCE
     ? formatInteger(balance)
-    : `${formatInteger(Math.floor(balance / 1000))}k`;
+    : `${Math.floor(balance / 1000)}k`;
+};
 
 export const BalancePill = () => {
   const balance = useSelector(selectBalance);

@@ -11,8 +11,8 @@ import { TextButton } from '../common/TextButton';
 
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 8000;
-const TAB_BAR_CLEARANCE = 76;
 
+/** Shows the toast over the header, clear of the keyboard and of main buttons. */
 export const ToastHost = () => {
   const dispatch = useDispatch();
   const insets = useSafeAreaInsets();
@@ -46,7 +46,7 @@ export const ToastHost = () => {
       style={[
         styles.toast,
         !toast.button && styles.passiveToast,
-        { bottom: insets.bottom + TAB_BAR_CLEARANCE },
+        { top: insets.top + spacing.xs },
       ]}
     >
       <Icon
@@ -70,11 +70,12 @@ export const ToastHost = () => {
 const styles = StyleSheet.create({
   toast: {
     position: 'absolute',
-    left: spacing.screen,
-    right: spacing.screen,
+    left: spacing.md,
+    right: spacing.md,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
+    minHeight: 56,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
     borderRadius: radii.card,

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Animated } from 'react-native';
-import { useHorizontalPan } from '../urine/useHorizontalPan';
+import { useHorizontalPan } from '../useHorizontalPan';
 import { useReducedMotion } from '../useReducedMotion';
 
 const MIN_SWIPE_DISTANCE = 56;

@@ -5,7 +5,7 @@ import {
   URINE_SHADES,
 } from '../../constants/urineScale';
 import { usePlatform } from '../../context/PlatformContext';
-import { useHorizontalPan } from './useHorizontalPan';
+import { useHorizontalPan } from '../useHorizontalPan';
 
 /**
  * Handles taps and drags on equal shade columns. `draggedColour` is null between

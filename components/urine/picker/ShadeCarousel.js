@@ -6,7 +6,7 @@ import {
   MIN_URINE_COLOUR,
   URINE_SHADES,
 } from '../../../constants/urineScale';
-import { useHorizontalPan } from '../../../hooks/urine/useHorizontalPan';
+import { useHorizontalPan } from '../../../hooks/useHorizontalPan';
 import { useReducedMotion } from '../../../hooks/useReducedMotion';
 import { colors, COMPACT_FONT_SCALE, radii, spacing } from '../../../theme';
 import { AppText } from '../../common/AppText';
