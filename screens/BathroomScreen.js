@@ -1,17 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { BackupSuggestion } from '../components/backup/BackupSuggestion';
 import { BathroomRoom } from '../components/bathroom/BathroomRoom';
 import { DayStats } from '../components/bathroom/DayStats';
 import { IdleControls } from '../components/bathroom/IdleControls';
+import { PriorityNotice } from '../components/bathroom/PriorityNotice';
 import { SessionControls } from '../components/bathroom/SessionControls';
 import { UnsavedVisitNotices } from '../components/bathroom/UnsavedVisitNotices';
 import { ScrollContent } from '../components/common/ScrollContent';
-import { LastingChangeAdvisory } from '../components/insights/LastingChangeAdvisory';
 import { TabScreen } from '../components/layout/TabScreen';
 import { PresenceCount } from '../components/social/PresenceCount';
-import { SyncAttentionNotice } from '../components/sync/SyncAttentionNotice';
-import { DarkUrineAdvisory } from '../components/urine/DarkUrineAdvisory';
 import { TodayDrops } from '../components/urine/TodayDrops';
 import { useGreeting } from '../hooks/bathroom/useGreeting';
 import { selectRunningSession } from '../store/visit/sessionSlice';
@@ -28,10 +25,7 @@ export const BathroomScreen = () => {
     >
       <ScrollContent contentStyle={styles.content}>
         {!session && <UnsavedVisitNotices />}
-        {!session && <LastingChangeAdvisory />}
-        {!session && <DarkUrineAdvisory />}
-        {!session && <SyncAttentionNotice />}
-        {!session && <BackupSuggestion />}
+        {!session && <PriorityNotice />}
         <BathroomRoom />
         {!session && <DayStats />}
         {!session && <TodayDrops />}

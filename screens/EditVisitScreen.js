@@ -1,7 +1,6 @@
 import { useDispatch } from 'react-redux';
-import { SpotIllustration } from '../components/art/SpotIllustration';
 import { QueryContent } from '../components/common/QueryContent';
-import { StateMessage } from '../components/common/StateMessage';
+import { MissingVisit } from '../components/history/MissingVisit';
 import { StackScreen } from '../components/layout/StackScreen';
 import { VisitEditor } from '../components/visit/VisitEditor';
 import { useFormDefaults } from '../hooks/visit/useFormDefaults';
@@ -23,10 +22,7 @@ export const EditVisitScreen = ({ route }) => {
         onSave={fields => dispatch(updateVisit({ visitId, fields }))}
       />
     ) : (
-      <StateMessage
-        art={<SpotIllustration name="calendar" />}
-        title="This visit has been deleted"
-      />
+      <MissingVisit />
     );
 
   return (

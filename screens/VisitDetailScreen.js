@@ -1,8 +1,6 @@
-import { SpotIllustration } from '../components/art/SpotIllustration';
-import { Button } from '../components/common/Button';
 import { QueryContent } from '../components/common/QueryContent';
 import { ScrollContent } from '../components/common/ScrollContent';
-import { StateMessage } from '../components/common/StateMessage';
+import { MissingVisit } from '../components/history/MissingVisit';
 import { VisitActions } from '../components/history/VisitActions';
 import { VisitDetails } from '../components/history/VisitDetails';
 import { StackScreen } from '../components/layout/StackScreen';
@@ -20,15 +18,7 @@ export const VisitDetailScreen = ({ navigation, route }) => {
             query={query}
             errorTitle="This visit couldn’t be loaded"
           >
-            {() => (
-              <StateMessage
-                art={<SpotIllustration name="error" />}
-                title="This visit isn’t here any more"
-                message="It has been deleted. Your other visits are in History."
-              >
-                <Button title="Go back" onPress={() => navigation.goBack()} />
-              </StateMessage>
-            )}
+            {() => <MissingVisit />}
           </QueryContent>
         </ScrollContent>
       </StackScreen>

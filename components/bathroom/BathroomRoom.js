@@ -24,5 +24,5 @@ export const BathroomRoom = () => {
 };
 
 const styles = StyleSheet.create({
-  scene: { flexGrow: 1, minHeight: 200 },
+  scene: { flexGrow: 1, minHeight: 160 },
 });

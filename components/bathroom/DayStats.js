@@ -63,6 +63,6 @@ const styles = StyleSheet.create({
     flex: 1,
     gap: 0,
     paddingHorizontal: spacing.xs,
-    paddingVertical: spacing.sm + 2,
+    paddingVertical: spacing.sm,
   },
 });

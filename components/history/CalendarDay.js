@@ -20,11 +20,7 @@ export const CalendarDay = memo(
         accessibilityState={{ selected: isSelected }}
         disabled={isFuture && !day}
         onPress={() => onPress(localDate)}
-        style={[
-          styles.cell,
-          isFuture && styles.futureCell,
-          isSelected && styles.selectedCell,
-        ]}
+        style={[styles.cell, isSelected && styles.selectedCell]}
       >
         <View style={[styles.number, isToday && styles.todayNumber]}>
           <AppText
@@ -66,8 +62,6 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderColor: 'transparent',
   },
-  // Weeks that have not started take less height, which leaves more for the list.
-  futureCell: { minHeight: 30 },
   selectedCell: {
     borderColor: colors.link,
     backgroundColor: colors.primarySurface,

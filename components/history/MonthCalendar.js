@@ -41,6 +41,12 @@ export const MonthCalendar = ({
     (useWindowDimensions().width - MIN_GRID_WIDTH) / 2,
   );
 
+  // Weeks that have not started are left out, which leaves more height for the list.
+  const visibleWeeks = weeks.filter(
+    ([firstDate]) =>
+      firstDate <= today || days?.some(day => day.localDate >= firstDate),
+  );
+
   const renderDay = localDate => (
     <View key={localDate} style={styles.column}>
       {toMonth(localDate) === month && (
@@ -75,7 +81,7 @@ export const MonthCalendar = ({
           ))}
         </View>
         <Animated.View style={{ transform: [{ translateX }] }}>
-          {weeks.map(week => (
+          {visibleWeeks.map(week => (
             <View key={week[0]} style={styles.week}>
               {week.map(renderDay)}
             </View>

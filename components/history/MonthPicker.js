@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { listPickerYears } from '../../services/history/calendar';
 import { formatVisitCount } from '../../services/history/historyText';
 import { useGetMonthlyCountsQuery } from '../../store/history/historyApi';
-import { spacing } from '../../theme';
 import { formatMonth, listMonths, toYear } from '../../utils/months';
 import { Dialog } from '../common/Dialog';
 import { IconButton } from '../common/IconButton';
 import { TextButton } from '../common/TextButton';
+import { PickerGrid } from './PickerGrid';
 import { PickerOption } from './PickerOption';
 
 /** A grid of one year's months with their visit counts. Pressing the year lists the years. */
@@ -78,11 +78,11 @@ export const MonthPicker = ({
           onPress={() => setYear(year + 1)}
         />
       </View>
-      <View style={styles.grid}>
+      <PickerGrid>
         {isChoosingYear
           ? listPickerYears(maxMonth, firstVisitDate).map(renderYear)
           : listMonths(year).map(renderMonth)}
-      </View>
+      </PickerGrid>
       <TextButton title="Cancel" onPress={onClose} />
     </Dialog>
   );
@@ -90,10 +90,4 @@ export const MonthPicker = ({
 
 const styles = StyleSheet.create({
   yearRow: { flexDirection: 'row', justifyContent: 'space-between' },
-  grid: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    rowGap: spacing.sm,
-  },
 });

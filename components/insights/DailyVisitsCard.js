@@ -32,6 +32,7 @@ const toBar = (day, index, days) => ({
 /** `range` ends today. */
 export const DailyVisitsCard = ({ range }) => (
   <QueryContent
+    isInline
     query={useGetDailyCountsQuery(range)}
     errorTitle="Your visits couldn’t be loaded"
   >

@@ -1,8 +1,6 @@
+import { useAdvisoryFinding } from '../../hooks/insights/useAdvisoryFinding';
 import { useToday } from '../../hooks/useToday';
-import {
-  useDismissAdvisoryMutation,
-  useGetAdvisoryQuery,
-} from '../../store/insights/insightsApi';
+import { useDismissAdvisoryMutation } from '../../store/insights/insightsApi';
 import { FieldError } from '../common/FieldError';
 import { Notice } from '../common/Notice';
 
@@ -11,8 +9,8 @@ import { Notice } from '../common/Notice';
  * `getText(finding)` returns its `{title, message}`.
  */
 export const DismissibleAdvisory = ({ name, icon, getText }) => {
-  const advisory = { name, today: useToday() };
-  const { data: finding } = useGetAdvisoryQuery(advisory);
+  const today = useToday();
+  const finding = useAdvisoryFinding(name);
   const [dismissAdvisory, { isError }] = useDismissAdvisoryMutation();
 
   if (!finding) {
@@ -24,7 +22,7 @@ export const DismissibleAdvisory = ({ name, icon, getText }) => {
         tone="warning"
         icon={icon}
         {...getText(finding)}
-        onDismiss={() => dismissAdvisory(advisory)}
+        onDismiss={() => dismissAdvisory({ name, today })}
       />
       {isError && (
         <FieldError message="That couldn’t be dismissed. Try again." />

@@ -7,6 +7,7 @@ import { HoursCard } from './HoursCard';
 /** The members' cards for `range`. */
 export const PatternCards = ({ range }) => (
   <QueryContent
+    isInline
     query={useGetPatternsQuery(range)}
     errorTitle="Your patterns couldn’t be loaded"
   >

@@ -8,7 +8,7 @@ export const ReportsLink = ({ isLocked, onPress }) => (
     <LinkRow
       icon="file-chart-outline"
       title="Reports"
-      description="Cards to share, and a doctor’s PDF"
+      description="Cards and a doctor’s PDF"
       trailingIcon={isLocked ? 'lock' : 'chevron-right'}
       onPress={onPress}
     />

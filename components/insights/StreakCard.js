@@ -9,6 +9,7 @@ import { QueryContent } from '../common/QueryContent';
 
 export const StreakCard = () => (
   <QueryContent
+    isInline
     query={useGetStreaksQuery(useToday())}
     errorTitle="Your streaks couldn’t be loaded"
   >

@@ -1,8 +1,7 @@
-import { StyleSheet, View } from 'react-native';
 import { listPickerYears } from '../../services/history/calendar';
-import { spacing } from '../../theme';
 import { Dialog } from '../common/Dialog';
 import { TextButton } from '../common/TextButton';
+import { PickerGrid } from '../history/PickerGrid';
 import { PickerOption } from '../history/PickerOption';
 
 /** Years are strings, 'YYYY'. */
@@ -14,7 +13,7 @@ export const YearPicker = ({
   onClose,
 }) => (
   <Dialog title="Go to a year" onClose={onClose}>
-    <View style={styles.grid}>
+    <PickerGrid>
       {listPickerYears(maxYear, firstVisitDate)
         .map(String)
         .map(year => (
@@ -26,16 +25,7 @@ export const YearPicker = ({
             onPress={() => onSelect(year)}
           />
         ))}
-    </View>
+    </PickerGrid>
     <TextButton title="Cancel" onPress={onClose} />
   </Dialog>
 );
-
-const styles = StyleSheet.create({
-  grid: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    rowGap: spacing.sm,
-  },
-});

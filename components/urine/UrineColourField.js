@@ -56,15 +56,6 @@ export const UrineColourField = ({
   const selectColour = value =>
     applySelection({ colour: value, flags: getFlagsForColour(flags, value) });
 
-  const renderFlagAction = flag =>
-    flag.value === 'pinkRed' && !isBloodSeen ? (
-      <TextButton
-        title="Tick “Blood seen”"
-        icon="checkbox-marked-outline"
-        onPress={() => onBloodSeenChange(true)}
-      />
-    ) : null;
-
   return (
     <View style={styles.field}>
       <SectionHeading title="Urine colour">
@@ -83,7 +74,11 @@ export const UrineColourField = ({
         {...readingContext}
       />
       <FieldError message={error} />
-      <UrineFlagAdvisories flags={flags} renderAction={renderFlagAction} />
+      <UrineFlagAdvisories
+        flags={flags}
+        isBloodSeen={isBloodSeen}
+        onMarkBloodSeen={() => onBloodSeenChange(true)}
+      />
       <TextButton
         title={
           flags.length > 0

@@ -42,7 +42,7 @@ export const UrineReadingCard = ({ visit }) => {
           </AppText>
         )}
       </Card>
-      <UrineFlagAdvisories flags={flags} />
+      <UrineFlagAdvisories flags={flags} isBloodSeen={visit.bloodSeen} />
     </>
   );
 };

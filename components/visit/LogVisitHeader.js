@@ -1,5 +1,5 @@
 import { useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
 import { colors, COMPACT_FONT_SCALE, radii, spacing } from '../../theme';
 import { formatDuration } from '../../utils/format';
@@ -8,22 +8,25 @@ import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { Touchable } from '../common/Touchable';
 
+const MIN_SINGLE_LINE_WIDTH = 375;
+
 export const LogVisitHeader = ({
   control,
   isTimingVisible,
   onToggleTiming,
   onClose,
 }) => {
+  const { width, fontScale } = useWindowDimensions();
   const { formatStartTime } = useFormatters();
   const [startedAt, utcOffsetMinutes, durationSec] = useWatch({
     control,
     name: ['startedAt', 'utcOffsetMinutes', 'durationSec'],
   });
   const startTime = formatStartTime({ startedAt, utcOffsetMinutes });
-  const summary =
-    durationSec > 0
-      ? `${startTime} · ${formatDuration(durationSec)}`
-      : startTime;
+  const summaryParts =
+    durationSec > 0 ? [startTime, formatDuration(durationSec)] : [startTime];
+  const summary = summaryParts.join(' · ');
+  const isNarrow = width / fontScale < MIN_SINGLE_LINE_WIDTH;
 
   return (
     <View style={styles.header}>
@@ -47,7 +50,7 @@ export const LogVisitHeader = ({
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           style={styles.summary}
         >
-          {summary}
+          {isNarrow ? summaryParts.join('\n') : summary}
         </AppText>
         <Icon
           name={isTimingVisible ? 'chevron-up' : 'pencil'}

@@ -1,47 +1,15 @@
 import { useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { MAX_AWARDS_PER_DAY } from '../../constants/rolls';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormDefaults } from '../../hooks/visit/useFormDefaults';
 import { useLogVisit } from '../../hooks/visit/useLogVisit';
 import { selectOpenDraft } from '../../store/visit/sessionSlice';
 import { AppText } from '../common/AppText';
 import { BottomSheet } from '../common/BottomSheet';
-import { ConfirmDialog } from '../common/ConfirmDialog';
 import { Notice } from '../common/Notice';
-import { TextButton } from '../common/TextButton';
+import { DiscardButton } from './DiscardButton';
 import { VisitForm } from './form/VisitForm';
 import { LogVisitHeader } from './LogVisitHeader';
-
-const DiscardButton = ({ onDiscard }) => {
-  const [isConfirming, setIsConfirming] = useState(false);
-  const discard = useAsyncAction(async () => {
-    await onDiscard();
-    setIsConfirming(false);
-  }, 'This visit couldn’t be discarded. Try again.');
-
-  return (
-    <>
-      <TextButton
-        title="Discard this visit"
-        color="textMuted"
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <ConfirmDialog
-          isDestructive
-          title="Discard this visit?"
-          message="It won’t be added to your history."
-          confirmTitle="Discard"
-          cancelTitle="Keep it"
-          error={discard.error}
-          onConfirm={discard.run}
-          onCancel={() => setIsConfirming(false)}
-        />
-      )}
-    </>
-  );
-};
 
 const NoAwardHint = ({ isBackfilled }) => (
   <AppText variant="caption" color="textMuted" align="center">

@@ -88,3 +88,16 @@ test('a retry after a failed Save gives one visit and one award', async ({
   await expect(getVisitRows(page)).toHaveCount(1);
   await expectBalance(page, 10);
 });
+
+test('the focused note stays visible when the keyboard shortens the sheet', async ({
+  page,
+}) => {
+  await pressButton(page, 'Log without timer');
+  await pressButton(page, 'Note and scrolling app');
+  const noteField = page.getByLabel('Note', { exact: true });
+  await noteField.click();
+
+  await page.setViewportSize({ width: 390, height: 500 });
+
+  await expect(noteField).toBeInViewport({ ratio: 1 });
+});

@@ -10,6 +10,7 @@ export const UrineInsights = ({ dayCount, onDayPress }) => {
   const query = useGetUrineStatisticsQuery({ endDate: useToday(), dayCount });
   return (
     <QueryContent
+      isInline
       query={query}
       errorTitle="Your colour trends couldn’t be loaded"
     >

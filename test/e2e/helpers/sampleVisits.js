@@ -34,7 +34,7 @@ export const TWENTY_VISITS_TODAY = createVisits(20, index => ({
 
 /** Raises both the lasting change advisory and the dark urine advisory. */
 export const ADVISORY_VISITS = createVisits(72, index => ({
-  at: toJuneTime(17 - Math.floor(index / 3), 7 + 2 * (index % 3)),
+  at: toJuneTime(17 - Math.floor(index / 3), 7 + 3 * (index % 3)),
   kind: 'both',
   bristol: 6,
   urineColour: 7,
