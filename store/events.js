@@ -28,4 +28,3 @@ export const visitSaved = createAction('visit/saved');
 export const visitUpdated = createAction('visit/updated');
 /** Payload: the visit. */
 export const visitDeleted = createAction('visit/deleted');
-export const visitRestored = createAction('visit/restored');

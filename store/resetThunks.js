@@ -1,5 +1,6 @@
 import { openStorage } from '../services/launchService';
 import { wipeStorage } from '../services/resetService';
+import { loadSessions } from '../services/visit/sessionService';
 import { logError, logFailure, UserError } from '../utils/errors';
 import { appReset, resetFailed, resetStarted } from './events';
 import { FEATURES } from './features';
@@ -8,7 +9,7 @@ import { launchApp } from './lifecycleThunks';
 import { localApi } from './localApi';
 import { refreshRecords } from './refreshRecords';
 import { toastShown } from './toastSlice';
-import { loadSessions } from './visit/sessionThunks';
+import { sessionsLoaded } from './visit/sessionSlice';
 
 /** Runs every feature's step. Resolves to the `dataName` of each one that failed. */
 const deleteExternalData = () => async dispatch => {
@@ -42,7 +43,10 @@ const requireWarningShown = failedNames => (dispatch, getState) => {
 /** Keeps the app usable, and showing what is left, after a partial wipe. */
 const reloadRecords = () => async (dispatch, _, platform) => {
   await openStorage(platform);
-  await dispatch(loadSessions());
+  // Reloading sessions that survived would open Log Visit over the dialog.
+  if ((await loadSessions(platform)).length === 0) {
+    dispatch(sessionsLoaded([]));
+  }
   await dispatch(refreshRecords());
 };
 

@@ -29,7 +29,7 @@ const toSignInError = ({ code, message, status }) =>
 export const requestToken = async (http, identity, signal) =>
   (await http.post('/auth/token', identity, { signal })).data.token;
 
-export const withToken = (token, config) => ({
+export const addToken = (token, config) => ({
   ...config,
   headers: { Authorization: `Bearer ${token}` },
 });
@@ -66,7 +66,7 @@ export const createAuthorizedClient = ({ http, secureStore }, signal) => {
   };
 
   const sendWithToken = async config =>
-    (await http.request(withToken(token, { ...config, signal }))).data;
+    (await http.request(addToken(token, { ...config, signal }))).data;
 
   return async config => {
     if (signal.aborted) {

@@ -23,8 +23,7 @@ export const createStoredCommandQueue = (keyValueStore, locale) => {
         keyValueStore,
         readEntries().filter(entry => entry.key !== key),
       ),
-    // Replaces the previous listener: when Android recreates the activity, the
-    // previous store is still alive and must not consume the commands.
+    // Replaces the previous listener, because a command has one consumer.
     subscribe: listener => {
       consumer = listener;
       return () => {

@@ -106,7 +106,12 @@ export const restoreBackup = async (platform, backup, onProgress) => {
       ),
       beforeCommit: () => {
         previousSettings = readSettings(keyValueStore);
-        settings = saveSettings(platform, backup.settings);
+        settings = saveSettings(platform, {
+          ...backup.settings,
+          // A restore never starts sending what the user has turned off.
+          presenceOn:
+            previousSettings.presenceOn && (backup.settings.presenceOn ?? true),
+        });
       },
     });
     return { settings, visitCounts };

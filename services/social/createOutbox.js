@@ -23,7 +23,7 @@ const createItem = (type, friend, content) => ({
   ...content,
 });
 
-const withoutItem = (items, itemId) => items.filter(({ id }) => id !== itemId);
+const omitItem = (items, itemId) => items.filter(({ id }) => id !== itemId);
 
 /**
  * The persistent queue of notes and gifts. A gift's hold is written before its
@@ -72,7 +72,7 @@ export const createOutbox = (platform, api, callbacks) => {
       throw new UserError('note_cap', 'You’ve sent all of today’s notes.');
     }
     updateOutbox(({ items }) => ({
-      items: [...withoutItem(items, replacedId), note],
+      items: [...omitItem(items, replacedId), note],
     }));
   };
 
@@ -105,7 +105,7 @@ export const createOutbox = (platform, api, callbacks) => {
     if (!item || !canDiscard(item)) {
       throw new UserError('already_sent', 'That is already on its way.');
     }
-    updateOutbox(({ items }) => ({ items: withoutItem(items, itemId) }));
+    updateOutbox(({ items }) => ({ items: omitItem(items, itemId) }));
     await reconcileHolds();
   };
 
@@ -129,7 +129,7 @@ export const createOutbox = (platform, api, callbacks) => {
       await debitGift(platform, item);
     }
     updateOutbox(({ items, sent }) => ({
-      items: withoutItem(items, item.id),
+      items: omitItem(items, item.id),
       sent: addSentItem(sent, item, localDate),
     }));
     await callbacks.onDelivered(item);

@@ -56,9 +56,9 @@ export const syncRecords = (
       storedLink && !shouldRelink
         ? await verifyLink(zone, storedLink)
         : await createLink(platform, zone);
-    const session = { platform, zone, link, onRecordsChanged };
-    await downloadChanges(session);
-    const unreadableCount = await uploadQueue(session);
+    const context = { platform, zone, link, onRecordsChanged };
+    await downloadChanges(context);
+    const unreadableCount = await uploadQueue(context);
     const lastSyncedAt = Date.now();
     await updateLastSyncedAt(platform.database, lastSyncedAt);
     return { lastSyncedAt, unreadableCount };

@@ -16,7 +16,7 @@ import {
 } from './cloudRecords';
 import { createSyncError } from './syncErrors';
 
-// A `session` is `{platform, zone, link, onRecordsChanged}`.
+// A `context` is `{platform, zone, link, onRecordsChanged}`.
 
 // CloudKit accepts 400 records and 2 MB in one request.
 const BATCH_SIZE = 200;
@@ -29,7 +29,7 @@ const getNames = items => items.map(({ name }) => name);
  * ones are queued, so that a later version of the app fetches them again, and
  * their names are returned.
  */
-const mergeCloudRecords = async (session, cloudRecords) => {
+const mergeCloudRecords = async (context, cloudRecords) => {
   if (cloudRecords.length === 0) {
     return [];
   }
@@ -46,11 +46,11 @@ const mergeCloudRecords = async (session, cloudRecords) => {
     await dequeueNames(transaction, getNames(syncedEntries));
     await enqueueNames(transaction, unreadableNames);
   };
-  const result = await mergeRecords(session.platform, toBatch(entries), {
+  const result = await mergeRecords(context.platform, toBatch(entries), {
     beforeCommit: updateQueue,
   });
   if (result.hasChanges) {
-    session.onRecordsChanged();
+    context.onRecordsChanged();
   }
   return unreadableNames;
 };
@@ -68,24 +68,24 @@ const fetchPage = async ({ zone, link }, changeToken) => {
 };
 
 /** Stores each page's token after its merge, so a kill only repeats one page. */
-export const downloadChanges = async session => {
-  let page = { changeToken: session.link.changeToken, hasMore: true };
+export const downloadChanges = async context => {
+  let page = { changeToken: context.link.changeToken, hasMore: true };
   while (page.hasMore) {
-    page = await fetchPage(session, page.changeToken);
+    page = await fetchPage(context, page.changeToken);
     await mergeCloudRecords(
-      session,
+      context,
       page.records.filter(({ name }) => name !== MARKER_NAME),
     );
-    await updateChangeToken(session.platform.database, page.changeToken);
+    await updateChangeToken(context.platform.database, page.changeToken);
   }
 };
 
 /** Reads and merges the server's versions first, so that a save loses nothing. */
-const saveEntries = async (session, queueEntries) => {
-  const { platform, zone, link } = session;
+const saveEntries = async (context, queueEntries) => {
+  const { platform, zone, link } = context;
   const names = getNames(queueEntries);
   const cloudRecords = await fetchFromCopy(zone, link.copyId, names);
-  const unreadableNames = await mergeCloudRecords(session, cloudRecords);
+  const unreadableNames = await mergeCloudRecords(context, cloudRecords);
   const localEntries = await platform.database.runTransaction(transaction =>
     findLocalEntries(transaction, names),
   );
@@ -108,7 +108,7 @@ const saveEntries = async (session, queueEntries) => {
 };
 
 /** Returns the number of records that were skipped as unreadable. */
-const uploadBatch = async (session, batchEntries) => {
+const uploadBatch = async (context, batchEntries) => {
   let queueEntries = batchEntries;
   let unreadableCount = 0;
   for (let attempt = 0; queueEntries.length > 0; attempt++) {
@@ -116,12 +116,12 @@ const uploadBatch = async (session, batchEntries) => {
       throw createSyncError('unavailable');
     }
     const { conflictNames, unreadableNames } = await saveEntries(
-      session,
+      context,
       queueEntries,
     );
     const keptNames = new Set([...conflictNames, ...unreadableNames]);
     await dequeueEntries(
-      session.platform.database,
+      context.platform.database,
       queueEntries.filter(({ name }) => !keptNames.has(name)),
     );
     unreadableCount += unreadableNames.length;
@@ -133,16 +133,16 @@ const uploadBatch = async (session, batchEntries) => {
 };
 
 /** Returns the number of records that were skipped as unreadable. */
-export const uploadQueue = async session => {
+export const uploadQueue = async context => {
   const listBatch = afterSequence =>
-    listQueueEntries(session.platform.database, {
+    listQueueEntries(context.platform.database, {
       afterSequence,
       limit: BATCH_SIZE,
     });
   let unreadableCount = 0;
   let queueEntries = await listBatch(0);
   while (queueEntries.length > 0) {
-    unreadableCount += await uploadBatch(session, queueEntries);
+    unreadableCount += await uploadBatch(context, queueEntries);
     queueEntries = await listBatch(queueEntries.at(-1).sequence);
   }
   return unreadableCount;

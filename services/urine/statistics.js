@@ -4,6 +4,7 @@ import {
 } from '../../constants/urineRules';
 import { LIGHT_BAND, URINE_SHADES } from '../../constants/urineScale';
 import { getTrailingRange, listLocalDates } from '../../utils/dates';
+import { listPeakIndexes } from '../insights/counts';
 import { getTimeOfDay, isUsableReading } from './readings';
 
 const getColours = readings => readings.map(reading => reading.urineColour);
@@ -34,12 +35,10 @@ const getDistribution = colours =>
     count: colours.filter(colour => colour === value).length,
   }));
 
-const getModes = distribution => {
-  const maxCount = Math.max(...distribution.map(({ count }) => count));
-  return distribution
-    .filter(({ count }) => count > 0 && count === maxCount)
-    .map(({ value }) => value);
-};
+const getModes = distribution =>
+  listPeakIndexes(distribution.map(({ count }) => count)).map(
+    index => distribution[index].value,
+  );
 
 const getTimeOfDayMedians = readings =>
   TIMES_OF_DAY.map(timeOfDay => {

@@ -18,9 +18,9 @@ const LATEST_TIMESTAMP = Date.UTC(9999, 0, 1);
 const DURATION_MESSAGE =
   'Enter a duration from 0 to 3 hours, in whole numbers.';
 
-const oneOf = options => z.literal(options.map(({ value }) => value));
+const defineChoice = options => z.literal(options.map(({ value }) => value));
 
-const limitedText = maxLength =>
+const defineLimitedText = maxLength =>
   z
     .string()
     .refine(
@@ -45,14 +45,14 @@ export const visitFieldsSchema = z
       .int(DURATION_MESSAGE)
       .min(0, DURATION_MESSAGE)
       .max(MAX_DURATION_SEC, DURATION_MESSAGE),
-    kind: oneOf(VISIT_KINDS),
-    bristol: oneOf(BRISTOL_TYPES).nullable(),
-    urineColour: oneOf(URINE_SHADES).nullable(),
-    urineFlags: z.array(oneOf(URINE_FLAGS)),
-    feeling: oneOf(FEELINGS).nullable(),
+    kind: defineChoice(VISIT_KINDS),
+    bristol: defineChoice(BRISTOL_TYPES).nullable(),
+    urineColour: defineChoice(URINE_SHADES).nullable(),
+    urineFlags: z.array(defineChoice(URINE_FLAGS)),
+    feeling: defineChoice(FEELINGS).nullable(),
     bloodSeen: z.boolean(),
-    note: limitedText(MAX_NOTE_LENGTH),
-    scrollingApp: limitedText(MAX_SCROLLING_APP_LENGTH).nullable(),
+    note: defineLimitedText(MAX_NOTE_LENGTH),
+    scrollingApp: defineLimitedText(MAX_SCROLLING_APP_LENGTH).nullable(),
   })
   .refine(({ kind, bristol }) => !includesStool(kind) || bristol !== null, {
     path: ['bristol'],

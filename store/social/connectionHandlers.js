@@ -13,8 +13,8 @@ const SYNC_FAILURE_MESSAGE = 'Friends couldn’t be updated. Try again.';
 
 /** Returns the callbacks through which a connection updates the store. */
 export const createConnectionHandlers = (dispatch, getState) => {
-  // News must not replace a toast that offers an action of its own, such as Undo.
-  const showNews = toast => {
+  // An update must not replace a toast that offers an action of its own, such as Undo.
+  const showUpdateToast = toast => {
     if (!selectToast(getState())?.button) {
       dispatch(toastShown(toast));
     }
@@ -23,7 +23,8 @@ export const createConnectionHandlers = (dispatch, getState) => {
   return {
     cache: {
       onChange: cache => dispatch(socialStateChanged({ cache })),
-      onNotesReceived: notes => showNews({ message: describeNewNotes(notes) }),
+      onNotesReceived: notes =>
+        showUpdateToast({ message: describeNewNotes(notes) }),
     },
     outbox: {
       onChange: outbox => dispatch(socialStateChanged({ outbox })),
@@ -32,11 +33,11 @@ export const createConnectionHandlers = (dispatch, getState) => {
           dispatch(noteDelivered(item));
           return;
         }
-        showNews({ message: `Sent ${describeOutboxItem(item)}` });
+        showUpdateToast({ message: `Sent ${describeOutboxItem(item)}` });
         await dispatch(refreshRolls());
       },
       onRefused: (item, reason) =>
-        showNews({
+        showUpdateToast({
           tone: 'error',
           message: `${describeOutboxItem(item)} not sent. ${reason}`,
         }),
@@ -44,7 +45,7 @@ export const createConnectionHandlers = (dispatch, getState) => {
     onGiftsCredited: async newGifts => {
       await dispatch(refreshRolls());
       if (newGifts.length > 0) {
-        showNews({ message: describeNewGifts(newGifts) });
+        showUpdateToast({ message: describeNewGifts(newGifts) });
       }
     },
     onSyncFinished: error => {

@@ -1,12 +1,7 @@
 import { createAction } from '@reduxjs/toolkit';
 import * as visitService from '../../services/visit/visitService';
 import { logError } from '../../utils/errors';
-import {
-  visitDeleted,
-  visitRestored,
-  visitSaved,
-  visitUpdated,
-} from '../events';
+import { visitDeleted, visitSaved, visitUpdated } from '../events';
 import { refreshRecords } from '../refreshRecords';
 import { toastShown } from '../toastSlice';
 
@@ -48,9 +43,8 @@ export const registerVisitListeners = startListening => {
     actionCreator: undoRequested,
     effect: async ({ payload }, { dispatch, extra: platform }) => {
       try {
-        const visit = await visitService.restoreVisit(platform, payload);
+        await visitService.restoreVisit(platform, payload);
         await dispatch(refreshRecords());
-        dispatch(visitRestored(visit));
       } catch (error) {
         logError('Restoring a deleted visit', error);
         dispatch(

@@ -1,6 +1,6 @@
 import {
   requestToken,
-  withToken,
+  addToken,
 } from '../../repositories/api/createAuthorizedClient';
 import { createIdentityApi } from '../../repositories/api/createIdentityApi';
 import { createIdentity } from '../../repositories/social/identityRepository';
@@ -63,7 +63,7 @@ export const defineContractCases = ({ test, expect, getHttp }) => {
   test('an unknown request field is refused', async () => {
     const token = await requestToken(getHttp(), createIdentity());
     const body = { state: 'sitting', extra: 1 };
-    const request = getHttp().post('/presence', body, withToken(token));
+    const request = getHttp().post('/presence', body, addToken(token));
     await expectRefusal(request, 422, 'invalid_request');
   });
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createTestPlatform } from '../../helpers/createTestPlatform';
 import { silenceWarnings } from '../../helpers/logging';
-import { press, renderApp } from '../../helpers/renderApp';
+import { press, renderApp, setAppState } from '../../helpers/renderApp';
 import { logVisit } from '../../helpers/visits';
 
 const RECOVERY_TITLE = 'Your records couldn’t be opened';
@@ -51,4 +51,16 @@ test('Try again opens the records once storage is readable', async () => {
   await press('Try again');
 
   expect(screen.getByLabelText('10 rolls')).toBeOnTheScreen();
+});
+
+test('returning to the app leaves the recovery screen without a tap', async () => {
+  const platform = await createTestPlatform();
+  platform.appState.setState('background');
+  platform.database.failWhen(() => true);
+  await renderApp(platform);
+
+  platform.database.stopFailing();
+  await setAppState(platform, 'active');
+
+  expect(screen.getByLabelText('Start')).toBeOnTheScreen();
 });

@@ -199,3 +199,12 @@ test.each([
   await expect(restoreFile(platform, FIXTURE)).rejects.toThrow('Simulated');
   expect(await dumpStorage(platform)).toEqual(expected);
 });
+
+test('a restore does not turn presence back on', async () => {
+  const text = await createBackupText(await createTestPlatform());
+  const platform = await createTestPlatform({
+    settings: { presenceOn: false },
+  });
+  await restoreFile(platform, text);
+  expect(readSettings(platform.keyValueStore).presenceOn).toBe(false);
+});

@@ -1,3 +1,5 @@
+import { listRollHolds } from '../../../repositories/shop/rollRepository';
+import { holdGiftRolls } from '../../../services/social/giftLedger';
 import { createUntimedDraft } from '../../../services/visit/visitDraft';
 import { getStore } from '../../../store/createStore';
 import { selectLaunch } from '../../../store/launchSlice';
@@ -124,3 +126,13 @@ test.each(OPTIONAL_KEYS)(
     expect(getStatus(await launchStore(platform))).toBe('ready');
   },
 );
+
+test('rolls held for a gift are released when the outbox is lost', async () => {
+  await logVisit(platform);
+  await launchStore(platform);
+  await holdGiftRolls(platform, { id: 'lost-gift', amount: 10 });
+  platform.keyValueStore.clear();
+  await launchStore(platform);
+
+  expect(await listRollHolds(platform.database)).toEqual([]);
+});

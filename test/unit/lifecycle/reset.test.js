@@ -4,6 +4,15 @@ import { resumeApp } from '../../../store/lifecycleThunks';
 import { deleteAllData } from '../../../store/resetThunks';
 import { selectSettings } from '../../../store/settingsSlice';
 import { refreshSocial } from '../../../store/social/socialThunks';
+import { runSync } from '../../../store/sync/syncThunks';
+import {
+  draftClosed,
+  selectOpenDraft,
+} from '../../../store/visit/sessionSlice';
+import {
+  finishSession,
+  startSession,
+} from '../../../store/visit/sessionThunks';
 import { MS_PER_HOUR } from '../../../utils/dates';
 import { createFakeHealth } from '../../fakes/health/createFakeHealth';
 import { createTestPlatform } from '../../helpers/createTestPlatform';
@@ -92,4 +101,27 @@ test('a step that keeps failing blocks only the first attempt', async () => {
   await deleteAll();
 
   expect(await listAllVisits(platform)).toEqual([]);
+});
+
+test('a failed attempt does not open an unsaved session', async () => {
+  await store.dispatch(startSession());
+  await store.dispatch(finishSession());
+  store.dispatch(draftClosed());
+  platform.secureStore.failWhen(methodName => methodName === 'getItem');
+  await expect(deleteAll()).rejects.toMatchObject({ code: 'reset_incomplete' });
+
+  expect(selectOpenDraft(store.getState())).toBeNull();
+});
+
+test('an upload that is in flight does not outlive the deletion', async () => {
+  await logVisit(platform);
+  platform.cloudKit.interceptOnce(
+    'saveRecords',
+    () => new Promise(resolve => setTimeout(resolve, 5000)),
+  );
+  store.dispatch(runSync());
+  await flushTasks();
+  await deleteAll();
+
+  await expectNothingLeft();
 });
