@@ -1,6 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
-import { colors, spacing } from '../../theme';
+import { colors, COMPACT_FONT_SCALE, spacing } from '../../theme';
 import { SpotIllustration } from '../art/SpotIllustration';
 import { AppText } from '../common/AppText';
 import { ScrollContent } from '../common/ScrollContent';
@@ -11,9 +11,19 @@ import { MemberItemGallery } from './MemberItemGallery';
 import { MembershipLinks } from './MembershipLinks';
 import { PlanPicker } from './PlanPicker';
 
+const RenewalTerms = () => (
+  <AppText variant="caption" color="textMuted">
+    Payment is taken from your store account when you confirm. The subscription
+    renews automatically unless you cancel it there at least 24 hours before the
+    period ends. If you leave, you keep your records, your rolls and everything
+    you bought; members’ items can be used again when you return.
+  </AppText>
+);
+
 /** What a non-member sees. `billing` is the result of `useBillingActions`. */
 export const MembershipOffer = ({ billing }) => {
   const isCompact = useIsCompactLayout();
+  const hasLargeText = useWindowDimensions().fontScale > COMPACT_FONT_SCALE;
 
   const checkout = (
     <View style={!isCompact && styles.pinnedCheckout}>
@@ -49,7 +59,9 @@ export const MembershipOffer = ({ billing }) => {
     <>
       <ScrollContent>
         <View style={styles.hero}>
-          <SpotIllustration name="membership" size={112} />
+          {!hasLargeText && (
+            <SpotIllustration name="membership" size={isCompact ? 88 : 112} />
+          )}
           <View style={styles.heroText}>
             <AppText variant={isCompact ? 'heading' : 'title'} role="heading">
               See the whole picture
@@ -61,14 +73,9 @@ export const MembershipOffer = ({ billing }) => {
         </View>
         <BenefitList />
         {isCompact && checkout}
-        <AppText variant="caption" color="textMuted">
-          Payment is taken from your store account when you confirm. The
-          subscription renews automatically unless you cancel it there at least
-          24 hours before the period ends. If you leave, you keep your records,
-          your rolls and everything you bought; members’ items can be used again
-          when you return.
-        </AppText>
+        {isCompact && <RenewalTerms />}
         <MemberItemGallery />
+        {!isCompact && <RenewalTerms />}
       </ScrollContent>
       {!isCompact && checkout}
     </>

@@ -21,15 +21,15 @@ export const PlanOption = ({ plan, savingPercent, isSelected, onPress }) => {
         color={isSelected ? 'link' : 'textMuted'}
       />
       <View style={styles.content}>
-        <View>
+        <View style={styles.titleRow}>
           <AppText variant="label">{plan.name}</AppText>
-          {saving && (
-            <AppText variant="caption" color="warning">
-              {saving}
-            </AppText>
-          )}
+          <AppText variant="label">{price}</AppText>
         </View>
-        <AppText variant="label">{price}</AppText>
+        {saving && (
+          <AppText variant="caption" color="warning">
+            {saving}
+          </AppText>
+        )}
       </View>
     </Touchable>
   );
@@ -51,8 +51,8 @@ const styles = StyleSheet.create({
     borderColor: colors.link,
     backgroundColor: colors.primarySurface,
   },
-  content: {
-    flex: 1,
+  content: { flex: 1 },
+  titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -35,12 +35,9 @@ const PrivacyPage = () => (
 
 const DisclaimerPage = () => (
   <>
-    <PageIntro {...DISCLAIMER_INTRO} />
+    <PageIntro {...DISCLAIMER_INTRO} artHeightFraction={0.13} />
     <FactList facts={[SEE_DOCTOR_FACT]} />
-    <SettingsSection
-      title="Optional extras"
-      footnote="You can change these in Settings."
-    >
+    <SettingsSection title="Optional extras">
       <NotificationsSwitch />
       <HealthSwitch />
       <SyncSwitch />

@@ -3,10 +3,16 @@ import { spacing } from '../../theme';
 import { SpotIllustration } from '../art/SpotIllustration';
 import { AppText } from '../common/AppText';
 
-const ART_HEIGHT_FRACTION = 0.21;
-
-/** The opening of a page of text. `illustration` names a SpotIllustration. */
-export const PageIntro = ({ illustration, title, message }) => {
+/**
+ * The opening of a page of text. `illustration` names a SpotIllustration, whose
+ * size is `artHeightFraction` of the window's height.
+ */
+export const PageIntro = ({
+  illustration,
+  title,
+  message,
+  artHeightFraction = 0.21,
+}) => {
   const { height } = useWindowDimensions();
 
   return (
@@ -14,7 +20,7 @@ export const PageIntro = ({ illustration, title, message }) => {
       {illustration && (
         <SpotIllustration
           name={illustration}
-          size={Math.round(height * ART_HEIGHT_FRACTION)}
+          size={Math.round(height * artHeightFraction)}
         />
       )}
       <AppText variant="title" align="center" role="heading">

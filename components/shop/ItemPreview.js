@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radii, spacing } from '../../theme';
 import { formatCount, formatInteger } from '../../utils/format';
 import { RoomScene } from '../art/rooms/RoomScene';
@@ -7,6 +7,9 @@ import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { FieldError } from '../common/FieldError';
 import { Icon } from '../common/Icon';
+
+/** The action moves under the text when less than this is left beside it. */
+const MIN_TEXT_WIDTH = 112;
 
 const getButtonProps = (action, { name, priceRolls }) =>
   ({
@@ -41,6 +44,7 @@ export const ItemPreview = ({
   onAction,
 }) => {
   const isFocused = useIsFocused();
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.card}>
       <View
@@ -56,7 +60,7 @@ export const ItemPreview = ({
         />
       </View>
       <View style={styles.bar}>
-        <View style={styles.text}>
+        <View style={[styles.text, { minWidth: MIN_TEXT_WIDTH * fontScale }]}>
           <AppText variant="label" role="heading">
             {item.name}
           </AppText>
@@ -106,7 +110,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  text: { flex: 1, minWidth: 112 },
+  text: { flex: 1 },
   equipped: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   button: { minWidth: 96, paddingHorizontal: spacing.md },
 });

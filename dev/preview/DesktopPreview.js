@@ -1,4 +1,4 @@
-import { Fragment, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { CONTROLS } from './controls';
 
 /**
@@ -24,7 +24,7 @@ export const DesktopPreview = ({ appUrl }) => {
         <h1>Twoply preview</h1>
         <p>These controls stand in for the phone.</p>
         {launch && (
-          <Fragment key={launch.id}>
+          <div key={launch.id} className="sections">
             {CONTROLS.map((Control, index) => (
               <Control
                 key={index}
@@ -32,7 +32,7 @@ export const DesktopPreview = ({ appUrl }) => {
                 platform={launch.appWindow.twoply.platform}
               />
             ))}
-          </Fragment>
+          </div>
         )}
       </aside>
     </main>

@@ -86,10 +86,21 @@
   color: #ccc;
 }
 
+.controls .sections {
+  columns: 280px;
+  column-gap: 12px;
+  margin-top: 12px;
+}
+
+.controls :is(p, .button-row):empty {
+  display: none;
+}
+
 .controls section {
   display: grid;
   gap: 10px;
-  margin-top: 12px;
+  break-inside: avoid;
+  margin-bottom: 12px;
   padding: 16px;
   border-radius: 16px;
   background: #1f1f1f;
@@ -103,13 +114,19 @@
 
 .controls button,
 .controls select {
-  padding: 8px 14px;
+  padding: 6px 12px;
   border: 0;
   border-radius: 30px;
   background: #415d43;
   color: inherit;
   font: inherit;
   cursor: pointer;
+}
+
+.controls select {
+  padding-inline: 8px;
+  border-radius: 8px;
+  background: #3a3a3a;
 }
 
 .controls button:hover {
@@ -128,6 +145,12 @@
   width: 18px;
   height: 18px;
   accent-color: #709775;
+}
+
+@media (min-width: 1160px) {
+  .controls {
+    width: 620px;
+  }
 }
 
 @media (max-width: 759px) {

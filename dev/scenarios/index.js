@@ -44,6 +44,7 @@ const MEMBER_PURCHASES = {
 
 /** `onLaunch(platform)` runs once the seeded app has been rendered. */
 export const SCENARIOS = {
+  newUser: { label: 'New user', onboardingDone: false },
   empty: { label: 'Empty' },
   demo: {
     label: 'Three months',
@@ -68,10 +69,10 @@ export const SCENARIOS = {
 /** Fills the empty storage of `platform` with a value of `SCENARIOS`. */
 export const seedScenario = async (
   platform,
-  { history, purchases, isMember = false },
+  { history, purchases, isMember = false, onboardingDone = true },
 ) => {
   await migrateDatabase(platform.database);
-  saveSettings(platform, { onboardingDone: true });
+  saveSettings(platform, { onboardingDone });
   if (history) {
     await seedHistory(platform, history);
     saveBackupStatus(platform, {

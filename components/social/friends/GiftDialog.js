@@ -19,6 +19,22 @@ import { TextField } from '../../common/TextField';
 
 const PRESET_AMOUNTS = [5, 10, 25, MAX_GIFT_ROLLS];
 
+const describeGiftLimit = (spendableRolls, remainingRolls) => {
+  if (spendableRolls === 0) {
+    return 'You have no rolls to send. Log a visit to earn some.';
+  }
+  if (remainingRolls === 0) {
+    return 'You’ve given all you can today. You can give more after midnight.';
+  }
+  const balanceText = `You have ${formatCount(
+    spendableRolls,
+    'roll',
+  )} to spend`;
+  return remainingRolls < spendableRolls
+    ? `${balanceText}, and can give up to ${remainingRolls} today.`
+    : `${balanceText}.`;
+};
+
 export const GiftDialog = ({ friend, onClose }) => {
   const dispatch = useDispatch();
   const { haptics } = usePlatform();
@@ -37,16 +53,12 @@ export const GiftDialog = ({ friend, onClose }) => {
     failureMessage: 'The gift couldn’t be saved. No rolls were sent.',
   });
   const { data: amount } = giftAmountSchema.safeParse(form.value);
-  const spendableText = formatCount(spendableRolls, 'roll');
 
   return (
     <ConfirmDialog
       art={!isCompact && <SpotIllustration name="gift" size={120} />}
       title={`Send rolls to ${friend.displayName}`}
-      message={`You have ${spendableText} to spend, and can give up to ${Math.min(
-        spendableRolls,
-        remainingRolls,
-      )} today.`}
+      message={describeGiftLimit(spendableRolls, remainingRolls)}
       confirmTitle={amount ? `Send ${formatCount(amount, 'roll')}` : 'Send'}
       isBusy={form.isBusy}
       onConfirm={form.submit}

@@ -9,7 +9,7 @@ import {
   buildInviteMessage,
   formatInviteCode,
 } from '../../../services/social/socialText';
-import { colors, radii, spacing } from '../../../theme';
+import { colors, COMPACT_FONT_SCALE, radii, spacing } from '../../../theme';
 import { Companion } from '../../art/companions/Companion';
 import { AppText } from '../../common/AppText';
 import { Button } from '../../common/Button';
@@ -64,6 +64,7 @@ export const InviteCard = ({ profile: { displayName, inviteCode } }) => {
           selectable
           numberOfLines={1}
           adjustsFontSizeToFit
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           aria-label={[...inviteCode].join(' ')}
           style={styles.code}
         >
@@ -89,7 +90,7 @@ export const InviteCard = ({ profile: { displayName, inviteCode } }) => {
           />
         </View>
         <TextButton
-          title={`Friends see you as ${displayName}`}
+          title={`Your name: ${displayName}`}
           label={`Change your name, ${displayName}`}
           icon="pencil"
           color="primary"

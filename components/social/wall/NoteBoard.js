@@ -7,6 +7,8 @@ import { CorkBoard } from './CorkBoard';
 import { StickyNote } from './StickyNote';
 import { StickyPaper } from './StickyPaper';
 
+const MIN_TWO_COLUMN_WIDTH = 360;
+
 const EmptyBoard = ({ title, message }) => (
   <View style={styles.emptyBoard}>
     <StickyPaper paper={PAPERS[0]} tiltDegrees={-3} style={styles.emptyPaper}>
@@ -26,8 +28,9 @@ const EmptyBoard = ({ title, message }) => (
  * `{title, message}`.
  */
 export const NoteBoard = ({ notes, emptyState, onNotePress, children }) => {
-  const { fontScale } = useWindowDimensions();
-  const columnCount = fontScale > COMPACT_FONT_SCALE ? 1 : 2;
+  const { width, fontScale } = useWindowDimensions();
+  const columnCount =
+    width < MIN_TWO_COLUMN_WIDTH || fontScale > COMPACT_FONT_SCALE ? 1 : 2;
   const hasColumns = columnCount > 1;
 
   return (

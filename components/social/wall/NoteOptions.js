@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import {
   blockNoteAuthor,
   deleteNote,
@@ -10,10 +11,15 @@ import { createBlockAction } from '../createBlockAction';
 import { StickyNote } from './StickyNote';
 
 export const NoteOptions = ({ note, onClose }) => {
+  const isCompact = useIsCompactLayout();
   const authorName = note.fromId ? note.authorName : 'the sender';
   return (
     <ActionDialog
-      art={<StickyNote note={{ ...note, isNew: false }} style={styles.note} />}
+      art={
+        !isCompact && (
+          <StickyNote note={{ ...note, isNew: false }} style={styles.note} />
+        )
+      }
       title={`From ${note.fromId ? authorName : 'a former friend'}`}
       actions={[
         {

@@ -1,20 +1,22 @@
-import { PURCHASE_OUTCOMES } from '../../../test/fakes/billing/createFakeBilling';
 import { ControlCheckbox } from './ControlCheckbox';
 import { ControlSection } from './ControlSection';
+import { ControlSelect } from './ControlSelect';
+
+const OUTCOME_LABELS = {
+  success: 'Succeeds',
+  cancelled: 'Is cancelled',
+  failed: 'Fails',
+  pending: 'Stays pending',
+};
 
 export const BillingControl = ({ platform: { billing } }) => (
   <ControlSection title="Billing">
-    <label>
-      Purchase outcome
-      <select
-        defaultValue={billing.getState().purchaseOutcome}
-        onChange={event => billing.setPurchaseOutcome(event.target.value)}
-      >
-        {PURCHASE_OUTCOMES.map(outcome => (
-          <option key={outcome}>{outcome}</option>
-        ))}
-      </select>
-    </label>
+    <ControlSelect
+      label="Purchase"
+      options={OUTCOME_LABELS}
+      defaultValue={billing.getState().purchaseOutcome}
+      onChange={billing.setPurchaseOutcome}
+    />
     <ControlCheckbox
       label="Store unreachable"
       defaultChecked={!billing.getState().isReachable}

@@ -1,17 +1,21 @@
 import { DEFAULT_ACCOUNT_ID } from '../../../test/fakes/sync/createFakeCloudKit';
 import { ControlCheckbox } from './ControlCheckbox';
 import { ControlSection } from './ControlSection';
+import { ControlSelect } from './ControlSelect';
+
+const ACCOUNT_LABELS = {
+  [DEFAULT_ACCOUNT_ID]: 'First',
+  'account-2': 'Second',
+  '': 'Signed out',
+};
 
 export const SyncControl = ({ platform: { cloudKit } }) => (
   <ControlSection title="iCloud" description="Applies from the next sync.">
-    <label>
-      iCloud account
-      <select onChange={event => cloudKit.setAccount(event.target.value)}>
-        <option value={DEFAULT_ACCOUNT_ID}>First</option>
-        <option value="account-2">Second</option>
-        <option value="">Signed out</option>
-      </select>
-    </label>
+    <ControlSelect
+      label="Account"
+      options={ACCOUNT_LABELS}
+      onChange={cloudKit.setAccount}
+    />
     <ControlCheckbox label="iCloud offline" onChange={cloudKit.setOffline} />
     <ControlCheckbox
       label="iCloud storage full"

@@ -1,6 +1,7 @@
 import { TIME_ZONE_CENTERS } from '../../../constants/toilets';
 import { TOKYO_STATION } from '../../../test/fakes/toilets/createFakeLocation';
 import { ControlSection } from './ControlSection';
+import { ControlSelect } from './ControlSelect';
 
 const STATUS_LABELS = {
   found: 'Allowed',
@@ -25,34 +26,20 @@ export const ToiletsControl = ({ platform: { location } }) => {
       title="Location"
       description="Applies to the next search near you."
     >
-      <label>
-        Permission
-        <select
-          defaultValue={status}
-          onChange={event => location.setState({ status: event.target.value })}
-        >
-          {Object.entries(STATUS_LABELS).map(([value, label]) => (
-            <option key={value} value={value}>
-              {label}
-            </option>
-          ))}
-        </select>
-      </label>
-      <label>
-        Position
-        <select
-          defaultValue={positionNames.find(
-            name => POSITIONS[name].lat === position.lat,
-          )}
-          onChange={event =>
-            location.setState({ position: POSITIONS[event.target.value] })
-          }
-        >
-          {positionNames.map(name => (
-            <option key={name}>{name}</option>
-          ))}
-        </select>
-      </label>
+      <ControlSelect
+        label="Permission"
+        options={STATUS_LABELS}
+        defaultValue={status}
+        onChange={nextStatus => location.setState({ status: nextStatus })}
+      />
+      <ControlSelect
+        label="Position"
+        options={Object.fromEntries(positionNames.map(name => [name, name]))}
+        defaultValue={positionNames.find(
+          name => POSITIONS[name].lat === position.lat,
+        )}
+        onChange={name => location.setState({ position: POSITIONS[name] })}
+      />
     </ControlSection>
   );
 };

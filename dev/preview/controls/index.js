@@ -15,13 +15,13 @@ import { ToiletsControl } from './ToiletsControl';
  */
 export const CONTROLS = [
   ScenarioControl,
-  StorageControl,
-  BillingControl,
-  RemindersControl,
-  SecurityControl,
-  ToiletsControl,
   SocialControl,
   ExtensionsControl,
+  RemindersControl,
+  BillingControl,
+  ToiletsControl,
+  SecurityControl,
   HealthControl,
   SyncControl,
+  StorageControl,
 ];

@@ -7,22 +7,24 @@ import {
 } from '../helpers/settings';
 import { callStandIn } from '../helpers/standIns';
 
-const openPage = async (page, pageIndex) => {
-  await openSettings(page);
-  await deleteAllData(page);
-  for (let index = 0; index < pageIndex; index++) {
-    await pressButton(page, 'Next');
-  }
+const openLastPage = async page => {
+  await pressButton(page, 'Next');
+  await pressButton(page, 'Next');
 };
 
 export const states = [
-  { name: 'welcome', steps: page => openPage(page, 0) },
-  { name: 'privacy', steps: page => openPage(page, 1) },
-  { name: 'disclaimer', steps: page => openPage(page, 2) },
+  { name: 'welcome', scenario: 'newUser' },
+  {
+    name: 'privacy',
+    scenario: 'newUser',
+    steps: page => pressButton(page, 'Next'),
+  },
+  { name: 'disclaimer', scenario: 'newUser', steps: openLastPage },
   {
     name: 'denied',
+    scenario: 'newUser',
     steps: async page => {
-      await openPage(page, 2);
+      await openLastPage(page);
       await callStandIn(page, 'notifications', 'setPermission', 'denied');
       await callStandIn(page, 'health', 'setAllowedSymptoms', []);
       await toggleSwitch(page, 'Notifications');

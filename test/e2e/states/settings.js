@@ -26,7 +26,7 @@ export const states = [
       for (const name of ['iCloud sync', 'Missed day', 'Long sit']) {
         await toggleSwitch(page, name);
       }
-      await revealText(page, 'Your membership');
+      await revealText(page, /^Your membership$/);
     },
     'member',
   ),

@@ -46,6 +46,14 @@ test('the code form scrolls to the top when the keyboard opens for it', async ()
   expect(scrollToOffset).toHaveBeenCalledWith({ offset: 300 });
 });
 
+test('with no rolls, the gift dialog says how to earn some', async () => {
+  await openFriends();
+
+  await press(SEND_ROLLS);
+
+  expectText('You have no rolls to send. Log a visit to earn some.');
+});
+
 test('a code adds a friend and clears the field', async () => {
   const platform = await renderApp();
   const friend = await registerUser(platform);
@@ -74,7 +82,7 @@ test('a new display name reaches friends', async () => {
   await enterText('Display name', ' Night owl ');
   await press('Save name');
 
-  expectText('Friends see you as Night owl');
+  expectText('Your name: Night owl');
   expect(await friend.api.listFriends()).toMatchObject([
     { displayName: 'Night owl' },
   ]);
