@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing, typography } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -21,6 +22,8 @@ export const ChartCard = ({
   isLight = false,
   children,
 }) => {
+  // A full-size figure would double the height of every wrapped line.
+  const figureVariant = useIsLargeText() ? 'heading' : 'figure';
   const textColor = isLight ? 'textOnLight' : 'textPrimary';
   const mutedColor = isLight ? 'textOnLightMuted' : 'textMuted';
   return (
@@ -32,10 +35,10 @@ export const ChartCard = ({
         <AppText
           variant="control"
           color={textColor}
-          style={figure && styles.figureLine}
+          style={figure && { lineHeight: typography[figureVariant].lineHeight }}
         >
           {figure && (
-            <AppText variant="figure" color={textColor}>
+            <AppText variant={figureVariant} color={textColor}>
               {figure}{' '}
             </AppText>
           )}
@@ -65,5 +68,4 @@ export const ChartCard = ({
 
 const styles = StyleSheet.create({
   finding: { gap: spacing.xs / 2 },
-  figureLine: { lineHeight: typography.figure.lineHeight },
 });

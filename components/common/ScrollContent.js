@@ -1,17 +1,17 @@
 import { useImperativeHandle, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { FocusedFieldContext } from '../../context/FocusedFieldContext';
-import { useFocusedFieldScroll } from '../../hooks/useFocusedFieldScroll';
+import { ScrollRevealContext } from '../../context/ScrollRevealContext';
+import { useScrollReveal } from '../../hooks/useScrollReveal';
 import { spacing } from '../../theme';
 
 /** The padded, scrolling body of a screen, sheet or modal. */
 export const ScrollContent = ({ ref, contentStyle, ...otherProps }) => {
   const scrollRef = useRef(null);
-  const { setFocusedField, scrollViewProps } = useFocusedFieldScroll(scrollRef);
+  const { reveal, scrollViewProps } = useScrollReveal(scrollRef);
   useImperativeHandle(ref, () => scrollRef.current, []);
 
   return (
-    <FocusedFieldContext value={setFocusedField}>
+    <ScrollRevealContext value={reveal}>
       <ScrollView
         ref={scrollRef}
         focusable
@@ -20,7 +20,7 @@ export const ScrollContent = ({ ref, contentStyle, ...otherProps }) => {
         {...scrollViewProps}
         {...otherProps}
       />
-    </FocusedFieldContext>
+    </ScrollRevealContext>
   );
 };
 

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme';
+import { MIN_TOUCH_SIZE, spacing } from '../../theme';
 import { AppText } from './AppText';
 
 /** A section title, with `children` as the actions at its right. */
@@ -25,6 +25,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.lg,
+    minHeight: MIN_TOUCH_SIZE,
     marginVertical: -11,
   },
 });

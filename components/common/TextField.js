@@ -1,6 +1,6 @@
 import { useContext, useRef } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { FocusedFieldContext } from '../../context/FocusedFieldContext';
+import { ScrollRevealContext } from '../../context/ScrollRevealContext';
 import { colors, fonts, radii, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
@@ -17,7 +17,7 @@ export const TextField = ({
   ...inputProps
 }) => {
   const fieldRef = useRef(null);
-  const setFocusedField = useContext(FocusedFieldContext);
+  const { setFocusedField } = useContext(ScrollRevealContext);
 
   const handleFocus = event => {
     setFocusedField(fieldRef.current);

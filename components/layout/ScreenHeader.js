@@ -9,7 +9,9 @@ const NARROW_WINDOW_WIDTH = 360;
 /** The green header. `children` are the controls at its right. */
 export const ScreenHeader = ({ title, subtitle, onBack, children }) => {
   const insets = useSafeAreaInsets();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow =
+    width / Math.min(fontScale, COMPACT_FONT_SCALE) < NARROW_WINDOW_WIDTH;
 
   return (
     <View style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { BRISTOL_GROUPS, BRISTOL_TYPES } from '../../constants/bristol';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -8,23 +9,26 @@ import { Notice } from '../common/Notice';
 import { ScrollContent } from '../common/ScrollContent';
 import { BristolTile } from './BristolTile';
 
-const TypeCard = ({ type }) => (
-  <Card accessible style={styles.card}>
-    <BristolTile type={type.value} size={84} />
-    <View style={styles.text}>
-      <AppText variant="label">{`${type.value} · ${type.name}`}</AppText>
-      <AppText color="textSecondary" style={styles.description}>
-        {type.description}
-      </AppText>
-      <AppText
-        variant="captionBold"
-        color={type.group === 'ideal' ? 'link' : 'warning'}
-      >
-        {BRISTOL_GROUPS[type.group].meaning}
-      </AppText>
-    </View>
-  </Card>
-);
+const TypeCard = ({ type }) => {
+  const isLargeText = useIsLargeText();
+  return (
+    <Card accessible style={!isLargeText && styles.rowCard}>
+      <BristolTile type={type.value} size={84} />
+      <View style={styles.text}>
+        <AppText variant="label">{`${type.value} · ${type.name}`}</AppText>
+        <AppText color="textSecondary" style={styles.description}>
+          {type.description}
+        </AppText>
+        <AppText
+          variant="captionBold"
+          color={type.group === 'ideal' ? 'link' : 'warning'}
+        >
+          {BRISTOL_GROUPS[type.group].meaning}
+        </AppText>
+      </View>
+    </Card>
+  );
+};
 
 export const BristolGuide = ({ onClose }) => (
   <FullScreenModal title="Bristol guide" onClose={onClose}>
@@ -54,12 +58,12 @@ export const BristolGuide = ({ onClose }) => (
 
 const styles = StyleSheet.create({
   content: { paddingTop: 0 },
-  card: {
+  rowCard: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.lg,
     padding: spacing.md,
   },
-  text: { flex: 1, gap: 2 },
+  text: { flexShrink: 1, gap: 2 },
   description: { fontSize: 14, lineHeight: 19 },
 });

@@ -101,3 +101,24 @@ test('the focused note stays visible when the keyboard shortens the sheet', asyn
 
   await expect(noteField).toBeInViewport({ ratio: 1 });
 });
+
+test('ticking Blood seen scrolls its advisory into view', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await pressButton(page, 'Log without timer');
+
+  await page.getByRole('checkbox', { name: 'Blood seen' }).click();
+
+  await expect(page.getByText(/you see large clots/)).toBeInViewport({
+    ratio: 1,
+  });
+});
+
+test('the timing fields open in view in a scrolled sheet', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await pressButton(page, 'Log without timer');
+  await getButton(page, 'Discard this visit').scrollIntoViewIfNeeded();
+
+  await pressButton(page, /^Edit time/);
+
+  await expect(page.getByLabel('Minutes')).toBeInViewport();
+});

@@ -1,6 +1,8 @@
+import { useContext, useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { FEELINGS } from '../../../constants/visit';
+import { ScrollRevealContext } from '../../../context/ScrollRevealContext';
 import { spacing } from '../../../theme';
 import { CheckboxRow } from '../../common/CheckboxRow';
 import { ChipGroup } from '../../common/ChipGroup';
@@ -10,6 +12,16 @@ import { BloodAdvisory } from '../BloodAdvisory';
 export const SymptomFields = () => {
   const { field: feeling } = useController({ name: 'feeling' });
   const { field: bloodSeen } = useController({ name: 'bloodSeen' });
+  const { revealView } = useContext(ScrollRevealContext);
+  const advisoryRef = useRef(null);
+  const [wasBloodSeen] = useState(bloodSeen.value);
+
+  // The advisory would otherwise appear below the visible part of the form.
+  const revealNewAdvisory = () => {
+    if (!wasBloodSeen) {
+      revealView(advisoryRef.current);
+    }
+  };
 
   return (
     <View style={styles.fields}>
@@ -25,7 +37,11 @@ export const SymptomFields = () => {
         isChecked={bloodSeen.value}
         onChange={bloodSeen.onChange}
       />
-      {bloodSeen.value && <BloodAdvisory />}
+      {bloodSeen.value && (
+        <View ref={advisoryRef} onLayout={revealNewAdvisory}>
+          <BloodAdvisory />
+        </View>
+      )}
     </View>
   );
 };

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { Controller, FormProvider, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -58,6 +59,13 @@ export const VisitForm = ({
   const kind = useWatch({ control: form.control, name: 'kind' });
   const { scrollRef, contentRef, registerSection, scrollToError } =
     useErrorScroll(FIELD_ORDER);
+
+  // The timing fields open at the top, which can be scrolled out of view.
+  useEffect(() => {
+    if (isTimingVisible) {
+      scrollRef.current?.scrollTo({ y: 0 });
+    }
+  }, [isTimingVisible, scrollRef]);
 
   const saveFields = async fields => {
     await onSave(fields);
