@@ -1,7 +1,7 @@
 import { Circle, Ellipse, G, Path } from 'react-native-svg';
 import { palette } from './palette';
 
-export const OUTLINE_WIDTH = 3.4;
+const OUTLINE_WIDTH = 3.4;
 
 /** Gives its children the outline stroke. They are unfilled by default. */
 export const Outlined = ({ width = OUTLINE_WIDTH, ...groupProps }) => (

@@ -1,34 +1,45 @@
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { ScrollContent } from './ScrollContent';
 
 /** A dialog's scrim and card, filling its parent. `Dialog` adds the modal. */
-export const DialogPanel = ({ art, title, message, children }) => (
-  <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-    <ScrollContent contentStyle={styles.scrollContent}>
-      <View style={styles.card}>
-        {art && <View style={styles.art}>{art}</View>}
-        <AppText variant="heading" align="center" role="heading">
-          {title}
-        </AppText>
-        {message && (
-          <AppText color="textSecondary" align="center">
-            {message}
+export const DialogPanel = ({ art, title, message, children }) => {
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <ScrollContent
+        contentStyle={[
+          styles.scrollContent,
+          {
+            paddingTop: insets.top + spacing.md,
+            paddingBottom: insets.bottom + spacing.md,
+          },
+        ]}
+      >
+        <View style={styles.card}>
+          {art && <View style={styles.art}>{art}</View>}
+          <AppText variant="heading" align="center" role="heading">
+            {title}
           </AppText>
-        )}
-        <View style={styles.content}>{children}</View>
-      </View>
-    </ScrollContent>
-  </KeyboardAvoidingView>
-);
+          {message && (
+            <AppText color="textSecondary" align="center">
+              {message}
+            </AppText>
+          )}
+          <View style={styles.content}>{children}</View>
+        </View>
+      </ScrollContent>
+    </KeyboardAvoidingView>
+  );
+};
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: colors.scrim },
   scrollContent: {
     alignItems: 'center',
     justifyContent: 'center',
-    paddingVertical: 60,
   },
   card: {
     width: '100%',

@@ -20,7 +20,11 @@ export const SegmentedControl = ({
   };
 
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, isSizedToLabels && styles.wrappingTrack]}
+    >
       {options.map(option => {
         const isSelected = option.value === value;
         return (
@@ -67,7 +71,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     borderRadius: radii.pill,
   },
-  labelSizedSegment: { flexBasis: 'auto' },
+  wrappingTrack: { flexWrap: 'wrap', borderRadius: radii.scene },
+  labelSizedSegment: { flexBasis: 'auto', flexShrink: 0 },
   selectedSegment: { backgroundColor: colors.primary },
   text: { fontSize: 15 },
 });

@@ -17,7 +17,8 @@ export const CalendarDay = memo(
     return (
       <Touchable
         label={getDayLabel({ localDate, day, isToday, isLoaded })}
-        accessibilityState={{ selected: isSelected }}
+        role="radio"
+        aria-checked={isSelected}
         disabled={isFuture && !day}
         onPress={() => onPress(localDate)}
         style={[styles.cell, isSelected && styles.selectedCell]}

@@ -3,7 +3,9 @@ import { spacing } from '../../theme';
 
 /** Lays out `PickerOption` children in three columns. */
 export const PickerGrid = ({ children }) => (
-  <View style={styles.grid}>{children}</View>
+  <View role="radiogroup" style={styles.grid}>
+    {children}
+  </View>
 );
 
 const styles = StyleSheet.create({

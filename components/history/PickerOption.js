@@ -11,7 +11,8 @@ export const PickerOption = ({
   ...touchableProps
 }) => (
   <Touchable
-    accessibilityState={{ selected: isSelected }}
+    role="radio"
+    aria-checked={isSelected}
     style={[styles.option, isSelected && styles.selectedOption]}
     {...touchableProps}
   >

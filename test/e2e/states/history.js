@@ -29,7 +29,10 @@ export const states = [
   {
     name: 'past-day',
     scenario: 'demo',
-    steps: page => openHistory(page, 'Previous month', /12 May/),
+    steps: async page => {
+      await openHistory(page, 'Previous month');
+      await selectOption(page, /12 May/);
+    },
   },
   {
     name: 'busy-day',
