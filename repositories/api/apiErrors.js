@@ -13,7 +13,7 @@ const MESSAGES = {
   [API_ERROR_CODES.notConfigured]:
     'This version of Twoply has no server to connect to.',
   [API_ERROR_CODES.unreachable]:
-    'Twoply could not reach its server. Check your connection and try again.',
+    'Twoply couldn’t reach its server. Check your connection and try again.',
   [API_ERROR_CODES.rateLimited]: 'Too many tries. Wait a while and try again.',
   [API_ERROR_CODES.serverError]:
     'The server had a problem. Try again in a moment.',

@@ -2,6 +2,8 @@ import Supercluster from 'supercluster';
 
 const TILE_SIZE = 256;
 const CLUSTER_RADIUS = 42;
+// Wider than the "Approximate" label of a pin, so that labels do not overlap.
+const LABELLED_CLUSTER_RADIUS = 76;
 const MAX_CLUSTER_ZOOM = 17;
 const WORLD_BOUNDS = [-180, -90, 180, 90];
 
@@ -11,7 +13,9 @@ const getZoom = (region, mapWidth) =>
 export const createClusterIndex = toilets =>
   new Supercluster({
     extent: TILE_SIZE,
-    radius: CLUSTER_RADIUS,
+    radius: toilets.some(toilet => toilet.approximate)
+      ? LABELLED_CLUSTER_RADIUS
+      : CLUSTER_RADIUS,
     maxZoom: MAX_CLUSTER_ZOOM,
   }).load(
     toilets.map(toilet => ({

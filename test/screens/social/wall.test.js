@@ -167,7 +167,7 @@ test('removing a note offline says so and keeps the note', async () => {
   for (const label of [/^Your wall/, /Hello$/, 'Remove note', 'Remove']) {
     await press(label);
   }
-  expectText(/could not reach its server/);
+  expectText(/couldn’t reach its server/);
 
   await press('Cancel');
   expectText('Hello');

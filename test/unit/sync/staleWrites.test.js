@@ -67,6 +67,7 @@ test('Undo keeps a later edit that has already brought the visit back', async ()
   moveClock(MS_PER_MINUTE);
   await editVisit(second, visit, { note: 'Edited' });
   await syncDevices(second, first);
+  moveClock(MS_PER_MINUTE);
   await restoreVisit(first, visit);
 
   expect(await syncAndListNotes()).toEqual(['Edited']);
