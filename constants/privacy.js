@@ -72,7 +72,7 @@ export const PRIVACY_SECTIONS = [
       {
         icon: 'delete-outline',
         title: 'Leave whenever you like',
-        text: '“Delete all data and reset” in Settings wipes Twoply from this phone and removes you from our server, as soon as the app can reach it.',
+        text: '“Delete all data and reset” in Settings wipes Twoply from this phone and removes you from our server, as soon as the app can reach it. If you were banned for abuse, it keeps only your anonymous ID.',
       },
     ],
   },

@@ -78,7 +78,6 @@ describe.each([
   'INSERT INTO roll_transactions',
   'DELETE FROM sessions',
   'COMMIT',
-  'SELECT balance',
 ])('when Save fails at %s', statement => {
   silenceWarnings();
 
@@ -95,6 +94,20 @@ describe.each([
 
     expect(await listAllVisits(platform)).toHaveLength(1);
     expect(screen.getByLabelText('10 rolls')).toBeOnTheScreen();
+  });
+});
+
+describe('when the balance cannot be read after the commit', () => {
+  silenceWarnings();
+
+  test('the saved visit is not reported as failed', async () => {
+    const platform = await finishTimedVisit();
+    await press(TYPE_4);
+    platform.database.failWhen(sql => sql.startsWith('SELECT balance'));
+    await press(SAVE);
+
+    expect(screen.queryByLabelText(SAVE)).toBeNull();
+    expect(await listAllVisits(platform)).toHaveLength(1);
   });
 });
 
