@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import { useSelector } from 'react-redux';
 import { TabScreen } from '../components/layout/TabScreen';
 import { ConnectionNotice } from '../components/social/ConnectionNotice';
@@ -12,16 +11,15 @@ import { selectProfile } from '../store/social/socialSelectors';
 
 export const FriendsScreen = () => {
   const profile = useSelector(selectProfile);
-  const listRef = useRef(null);
   useSocialRefresh();
 
   return (
     <TabScreen title="Friends" subtitle="Swap notes and rolls">
       {profile ? (
-        <FriendList ref={listRef}>
+        <FriendList>
           <ConnectionNotice />
           <InviteCard profile={profile} />
-          <AddFriendForm listRef={listRef} />
+          <AddFriendForm />
           <OutboxList />
         </FriendList>
       ) : (

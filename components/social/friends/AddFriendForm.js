@@ -1,8 +1,9 @@
+import { useContext, useRef } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
+import { ScrollRevealContext } from '../../../context/ScrollRevealContext';
 import { usePlatform } from '../../../context/PlatformContext';
 import { useFieldForm } from '../../../hooks/social/useFieldForm';
-import { useKeyboardScroll } from '../../../hooks/social/useKeyboardScroll';
 import { useToast } from '../../../hooks/useToast';
 import { inviteCodeSchema } from '../../../services/social/inputSchemas';
 import { formatAuthorName } from '../../../services/social/socialText';
@@ -12,12 +13,12 @@ import { Button } from '../../common/Button';
 import { FieldError } from '../../common/FieldError';
 import { TextField } from '../../common/TextField';
 
-/** `listRef` refers to the list whose header contains this form. */
-export const AddFriendForm = ({ listRef }) => {
+export const AddFriendForm = () => {
   const dispatch = useDispatch();
   const { haptics } = usePlatform();
   const showToast = useToast();
-  const { inputRef, onLayout } = useKeyboardScroll(listRef);
+  const formRef = useRef(null);
+  const { setFocusedField } = useContext(ScrollRevealContext);
 
   const form = useFieldForm({
     schema: inviteCodeSchema,
@@ -34,10 +35,9 @@ export const AddFriendForm = ({ listRef }) => {
   });
 
   return (
-    <View onLayout={onLayout} style={styles.form}>
+    <View ref={formRef} collapsable={false} style={styles.form}>
       <View style={styles.row}>
         <TextField
-          ref={inputRef}
           label="Enter a friend’s code"
           placeholder="XXXX-XXXX"
           value={form.value}
@@ -45,6 +45,8 @@ export const AddFriendForm = ({ listRef }) => {
           autoComplete="off"
           autoCorrect={false}
           returnKeyType="done"
+          // The whole form is revealed, because its error is outside the field.
+          onFocus={() => setFocusedField(formRef.current)}
           onChangeText={form.setValue}
           onSubmitEditing={form.submit}
           style={styles.field}

@@ -1,6 +1,8 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { ScrollRevealContext } from '../../../context/ScrollRevealContext';
+import { useScrollReveal } from '../../../hooks/useScrollReveal';
 import { selectFriends } from '../../../store/social/socialSelectors';
 import { spacing } from '../../../theme';
 import { AppText } from '../../common/AppText';
@@ -22,15 +24,20 @@ const NoFriends = () => (
 );
 
 /** The scrolling list of friends, with `children` above it. */
-export const FriendList = ({ ref, children }) => {
+export const FriendList = ({ children }) => {
   const friends = useSelector(selectFriends);
+  const scrollRef = useRef(null);
+  const { reveal, scrollViewProps } = useScrollReveal(scrollRef);
   const [giftFriend, setGiftFriend] = useState(null);
   const [optionsFriend, setOptionsFriend] = useState(null);
 
   return (
     <>
       <FlatList
-        ref={ref}
+        ref={list => {
+          scrollRef.current = list?.getNativeScrollRef();
+        }}
+        {...scrollViewProps}
         data={friends}
         keyExtractor={({ friendId }) => friendId}
         keyboardShouldPersistTaps="handled"
@@ -39,7 +46,7 @@ export const FriendList = ({ ref, children }) => {
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <View style={styles.header}>
-            {children}
+            <ScrollRevealContext value={reveal}>{children}</ScrollRevealContext>
             <SectionHeading title="Your friends">
               <NoteAllowance style={styles.allowance} />
             </SectionHeading>

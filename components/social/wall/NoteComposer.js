@@ -1,7 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { MAX_WALL_NOTE_LENGTH } from '../../../constants/social';
 import { usePlatform } from '../../../context/PlatformContext';
 import { useFieldForm } from '../../../hooks/social/useFieldForm';
 import {
@@ -9,13 +7,9 @@ import {
   noteTextSchema,
 } from '../../../services/social/inputSchemas';
 import { sendNote } from '../../../store/social/socialThunks';
-import { colors, spacing, typography } from '../../../theme';
-import { countCharacters } from '../../../utils/text';
-import { AppText } from '../../common/AppText';
 import { ConfirmDialog } from '../../common/ConfirmDialog';
-import { PAPERS } from '../socialPalette';
+import { NoteField } from './NoteField';
 import { PostingRules } from './PostingRules';
-import { StickyPaper } from './StickyPaper';
 
 /** Writes a note to `friend`, or edits and resends `refusedNote`. */
 export const NoteComposer = ({ friend, refusedNote, onClose }) => {
@@ -63,41 +57,8 @@ export const NoteComposer = ({ friend, refusedNote, onClose }) => {
           : setIsConfirmingDiscard(true)
       }
     >
-      <StickyPaper paper={PAPERS[0]} tiltDegrees={-1} style={styles.paper}>
-        <TextInput
-          aria-label="Your note"
-          placeholder="Write something kind"
-          value={form.value}
-          autoFocus
-          multiline
-          submitBehavior="blurAndSubmit"
-          returnKeyType="done"
-          keyboardAppearance="dark"
-          maxFontSizeMultiplier={2}
-          placeholderTextColor={colors.textOnLightMuted}
-          selectionColor={colors.accent}
-          onChangeText={form.setValue}
-          style={styles.input}
-        />
-        <AppText variant="caption" color="outline">
-          {`${countCharacters(normalizedText)}/${MAX_WALL_NOTE_LENGTH}`}
-        </AppText>
-      </StickyPaper>
+      <NoteField value={form.value} onChangeText={form.setValue} />
       <PostingRules />
     </ConfirmDialog>
   );
 };
-
-const styles = StyleSheet.create({
-  paper: { marginTop: spacing.xs, marginBottom: spacing.sm },
-  input: {
-    ...typography.heading,
-    minHeight: 96,
-    maxHeight: 200,
-    padding: 0,
-    color: colors.outline,
-    textAlignVertical: 'top',
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
-});

@@ -2,8 +2,6 @@ import { WEEKLY_PLAN, YEARLY_PLAN } from '../../../constants/membership';
 import { MS_PER_DAY } from '../../../utils/dates';
 import { createEmitter } from '../createEmitter';
 
-export const PURCHASE_OUTCOMES = ['success', 'cancelled', 'failed', 'pending'];
-
 const PRODUCTS = [
   { productId: WEEKLY_PLAN.productId, displayPrice: '£0.99', price: 0.99 },
   { productId: YEARLY_PLAN.productId, displayPrice: '£14.99', price: 14.99 },

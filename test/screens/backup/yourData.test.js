@@ -4,11 +4,14 @@ import { selectBalance } from '../../../store/walletSlice';
 import { BackupSuggestion } from '../../../components/backup/BackupSuggestion';
 import { DataSection } from '../../../components/settings/DataSection';
 import { createTestPlatform } from '../../helpers/createTestPlatform';
+import { silenceWarnings } from '../../helpers/logging';
 import { killApp, press, renderComponent } from '../../helpers/renderApp';
 import { listAllVisits, seedVisits } from '../../helpers/visits';
 
 const FIXTURE = readFileSync('test/fixtures/backup-v1.jsonl', 'utf8');
 const LAST_BACKUP = 'Last backup: 17 Jun 2026';
+silenceWarnings();
+
 const SUGGESTION = 'Keep your history safe';
 
 const restartWith = (element, platform) => {

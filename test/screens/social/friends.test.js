@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, FlatList, TextInput } from 'react-native';
+import { FlatList, ScrollView, View } from 'react-native';
 import { createHttpClient } from '../../../repositories/api/createHttpClient';
 import { formatInviteCode } from '../../../services/social/socialText';
 import { createTestPlatform } from '../../helpers/createTestPlatform';
@@ -28,22 +28,20 @@ test('the invite code can be copied and shared', async () => {
   ]);
 });
 
-test('the code form scrolls to the top when the keyboard opens for it', async () => {
-  const scrollToOffset = jest.spyOn(FlatList.prototype, 'scrollToOffset');
+test('focusing the code field scrolls its form above the keyboard', async () => {
   await openFriends();
-  fireEvent(screen.getByLabelText(CODE_FIELD), 'layout', {
-    nativeEvent: { layout: { y: 300 } },
-  });
-  TextInput.prototype.isFocused.mockReturnValueOnce(true);
-
-  act(() =>
-    DeviceEventEmitter.emit('keyboardDidShow', {
-      endCoordinates: { screenY: 500, height: 344 },
-    }),
+  View.prototype.measureLayout.mockImplementation((_, onSuccess) =>
+    onSuccess(0, 400, 300, 100),
   );
-  await waitUntilIdle();
 
-  expect(scrollToOffset).toHaveBeenCalledWith({ offset: 300 });
+  fireEvent(screen.getByLabelText(CODE_FIELD), 'focus');
+  fireEvent(screen.UNSAFE_getByType(FlatList), 'layout', {
+    nativeEvent: { layout: { width: 390, height: 300 } },
+  });
+  await waitUntilIdle();
+  View.prototype.measureLayout.mockReset();
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 208 });
 });
 
 test('with no rolls, the gift dialog says how to earn some', async () => {

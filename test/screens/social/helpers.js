@@ -1,14 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { press, renderApp, waitUntilIdle } from '../../helpers/renderApp';
 import { createFriendship } from '../../helpers/social';
 
 export const setOnline = async (platform, isOnline) => {
   await act(async () => platform.network.setOnline(isOnline));
-  await waitUntilIdle();
-};
-
-export const toggleSwitch = async (label, value) => {
-  fireEvent(screen.getByLabelText(label), 'valueChange', value);
   await waitUntilIdle();
 };
 

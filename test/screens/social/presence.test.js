@@ -15,7 +15,8 @@ import {
   registerUser,
 } from '../../helpers/social';
 import { listAllVisits } from '../../helpers/visits';
-import { setOnline, toggleSwitch } from './helpers';
+import { toggleSwitch } from '../settings/helpers';
+import { setOnline } from './helpers';
 
 const NO_COUNT = '— people sitting now';
 
