@@ -2,6 +2,7 @@ import { tzOffset } from '@date-fns/tz';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { DateTimeField } from '../../../platform/DateTimeField';
 import { locale } from '../../../platform/locale';
 import { fromPickerDate, toPickerDate } from '../../../platform/pickerDates';
@@ -33,7 +34,11 @@ const setTimeZone = timeZone =>
 const openField = (os, props) => {
   jest.replaceProperty(Platform, 'OS', os);
   setTimeZone('Europe/Berlin');
-  render(<DateTimeField label="Start" displayValue="Today" {...props} />);
+  render(
+    <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
+      <DateTimeField label="Start" displayValue="Today" {...props} />
+    </SafeAreaInsetsContext>,
+  );
   fireEvent.press(screen.getByRole('button', { name: 'Start' }));
 };
 
