@@ -7,7 +7,7 @@ import {
 } from './helpers/app';
 import { expect, test } from './helpers/fixtures';
 
-const DEMO_BALANCE = 5300;
+const DEMO_BALANCE = 380;
 
 test('a scenario leaves the URL and its data survives a restart', async ({
   page,
