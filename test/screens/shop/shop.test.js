@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { readBalance } from '../../../repositories/shop/rollRepository';
 import { createTestPlatform } from '../../helpers/createTestPlatform';
+import { silenceWarnings } from '../../helpers/logging';
 import { grantMembership } from '../../helpers/membership';
 import {
   killApp,
@@ -9,6 +10,8 @@ import {
   waitUntilIdle,
 } from '../../helpers/renderApp';
 import { grantRolls } from '../../helpers/rolls';
+
+silenceWarnings();
 
 const openShop = async ({ balance, isMember = false }) => {
   const platform = await createTestPlatform();
