@@ -15,6 +15,7 @@ export const createPersistentDatabase = async SQL => {
   const file = await openDatabaseFile();
   const memory = createFakeDatabase(SQL, { data: await file.readBytes() });
   let isInTransaction = false;
+  let isPersistent = true;
 
   const executeSql = async (sql, params) => {
     const isWrite = WRITE_PATTERN.test(sql);
@@ -26,7 +27,7 @@ export const createPersistentDatabase = async SQL => {
     if (transactionCommand) {
       isInTransaction = transactionCommand === 'BEGIN';
     }
-    if (isWrite && !isInTransaction) {
+    if (isPersistent && isWrite && !isInTransaction) {
       await file.writeBytes(memory.exportFile());
     }
     return rows;
@@ -38,5 +39,11 @@ export const createPersistentDatabase = async SQL => {
     await memory.deleteDatabase();
   };
 
-  return createSerializedDatabase({ executeSql, deleteDatabase });
+  return {
+    ...createSerializedDatabase({ executeSql, deleteDatabase }),
+    /** Stops the copies until the next reload, for the screen benchmark. */
+    disablePersistence: () => {
+      isPersistent = false;
+    },
+  };
 };
