@@ -13,10 +13,18 @@ import { formatVisitCount } from '../services/history/historyText';
 import { useGetHistoryMonthQuery } from '../store/history/historyApi';
 import { formatMonth } from '../utils/months';
 
+// Without the status fields, the start of a refetch causes no render.
+const selectFromResult = ({ data, currentData, error, isError }) => ({
+  data,
+  currentData,
+  error,
+  isError,
+});
+
 export const HistoryScreen = ({ navigation }) => {
   const today = useToday();
   const { month, selectedDate, toggleDay, showMonth } = useHistorySelection();
-  const query = useGetHistoryMonthQuery(month);
+  const query = useGetHistoryMonthQuery(month, { selectFromResult });
 
   const addVisit = () =>
     navigation.navigate('AddPastVisit', {

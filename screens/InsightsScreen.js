@@ -1,5 +1,6 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 
+import { Deferred } from '../components/common/Deferred';
 import { ScrollContent } from '../components/common/ScrollContent';
 import { SegmentedControl } from '../components/common/SegmentedControl';
 import { DailyVisitsCard } from '../components/insights/DailyVisitsCard';
@@ -28,7 +29,9 @@ const PERIOD_OPTIONS = [
 export const InsightsScreen = ({ navigation }) => {
   const isMember = useIsMember();
   const [dayCount, setDayCount] = useState(FREE_DAY_COUNT);
-  const range = getTrailingRange(useToday(), dayCount);
+  const today = useToday();
+  // The cards below the fold follow a change of period after the first chart.
+  const deferredDayCount = useDeferredValue(dayCount);
   const openDay = useCallback(
     localDate => navigation.navigate('History', { localDate }),
     [navigation],
@@ -57,19 +60,21 @@ export const InsightsScreen = ({ navigation }) => {
           onChange={setDayCount}
         />
         {isMember || dayCount === FREE_DAY_COUNT ? (
-          <DailyVisitsCard range={range} />
+          <DailyVisitsCard range={getTrailingRange(today, dayCount)} />
         ) : (
           renderLockedChart(LOCKED_MONTH_CHART)
         )}
         <StreakCard />
-        {isMember ? (
-          <>
-            <PatternCards range={range} />
-            <UrineInsights dayCount={dayCount} onDayPress={openDay} />
-          </>
-        ) : (
-          LOCKED_PATTERN_CHARTS.map(renderLockedChart)
-        )}
+        <Deferred>
+          {isMember ? (
+            <>
+              <PatternCards range={getTrailingRange(today, deferredDayCount)} />
+              <UrineInsights dayCount={deferredDayCount} onDayPress={openDay} />
+            </>
+          ) : (
+            LOCKED_PATTERN_CHARTS.map(renderLockedChart)
+          )}
+        </Deferred>
       </ScrollContent>
     </TabScreen>
   );

@@ -1,4 +1,5 @@
 import { AppIconSection } from '../components/appIcon/AppIconSection';
+import { Deferred } from '../components/common/Deferred';
 import { ScrollContent } from '../components/common/ScrollContent';
 import { IslandSkinSection } from '../components/extensions/IslandSkinSection';
 import { HealthSection } from '../components/health/HealthSection';
@@ -17,11 +18,13 @@ export const SettingsScreen = () => (
       <RemindersSection />
       <PrivacySection />
       <HealthSection />
-      <DataSection />
-      <AppIconSection />
-      <IslandSkinSection />
-      <AboutSection />
-      <ResetSection />
+      <Deferred>
+        <DataSection />
+        <AppIconSection />
+        <IslandSkinSection />
+        <AboutSection />
+        <ResetSection />
+      </Deferred>
     </ScrollContent>
   </StackScreen>
 );

@@ -51,6 +51,9 @@ export const createStore = platform => {
           localApi.middleware,
           FEATURES.flatMap(feature => feature.middleware ?? []),
         ),
+    // By default a query's result waits for the next frame, which shows a spinner first.
+    enhancers: getDefaultEnhancers =>
+      getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });
 };
 

@@ -1,10 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-chart-kit/v2';
 import { G, Rect, Text as SvgText } from 'react-native-svg';
+import { useContentWidth } from '../../hooks/useContentWidth';
 import { useLayoutWidth } from '../../hooks/useLayoutWidth';
 import { colors, fonts, spacing, typography } from '../../theme';
 
 const HEIGHT = 168;
+const CARD_PADDING = spacing.lg;
 const MIN_BAR_HEIGHT = 3;
 const MAX_LABELLED_BAR_COUNT = 7;
 // Also the lowest top of the axis, which keeps every tick a whole number.
@@ -56,22 +58,22 @@ const CountBar = ({ bar, hasValueLabel }) => {
  * be empty. Up to seven bars carry their own counts, and more get an axis.
  */
 export const CountChart = ({ bars }) => {
-  const [width, measureWidth] = useLayoutWidth();
+  const [width, measureWidth] = useLayoutWidth(
+    useContentWidth() - 2 * CARD_PADDING,
+  );
   const hasAxis = bars.length > MAX_LABELLED_BAR_COUNT;
   const maxCount = Math.max(TICK_COUNT, ...bars.map(bar => bar.count));
+  // Negative margins cancel the library's own padding.
+  const overhang = hasAxis ? spacing.sm : spacing.lg;
 
   return (
-    <View
-      testID="count-chart"
-      onLayout={measureWidth}
-      style={[styles.chart, !hasAxis && styles.withoutAxis]}
-    >
-      {width > 0 && (
+    <View testID="count-chart" onLayout={measureWidth} style={styles.chart}>
+      <View style={{ marginHorizontal: -overhang }}>
         <BarChart
           data={bars}
           xKey="key"
           yKey="count"
-          width={width}
+          width={width + 2 * overhang}
           height={HEIGHT}
           theme={CHART_THEME}
           yDomain={[0, maxCount * 1.05]}
@@ -86,17 +88,11 @@ export const CountChart = ({ bars }) => {
             <CountBar bar={bar} hasValueLabel={!hasAxis} />
           )}
         />
-      )}
+      </View>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  // The negative margins cancel the library's own padding.
-  chart: {
-    height: HEIGHT,
-    marginHorizontal: -spacing.sm,
-    marginBottom: -spacing.sm,
-  },
-  withoutAxis: { marginLeft: -spacing.lg, marginRight: -spacing.lg },
+  chart: { height: HEIGHT, marginBottom: -spacing.sm },
 });

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getCompanionName } from '../../constants/companions';
 import { radii, spacing } from '../../theme';
@@ -14,7 +15,7 @@ const PreviewText = props => (
 );
 
 /** The Live Activity as the Lock Screen shows it. */
-export const LockScreenPreview = ({ skin, companionId }) => (
+export const LockScreenPreview = memo(({ skin, companionId }) => (
   <View
     accessible
     role="img"
@@ -37,10 +38,10 @@ export const LockScreenPreview = ({ skin, companionId }) => (
       </PreviewText>
     </View>
   </View>
-);
+));
 
 /** The compact Dynamic Island, over the skin's backdrop. */
-export const IslandPreview = ({ skin, companionId }) => (
+export const IslandPreview = memo(({ skin, companionId }) => (
   <View aria-hidden style={styles.tile}>
     <SkinBackdrop skin={skin} />
     <View style={[styles.island, { borderColor: skin.accentColor }]}>
@@ -50,7 +51,7 @@ export const IslandPreview = ({ skin, companionId }) => (
       </PreviewText>
     </View>
   </View>
-);
+));
 
 const styles = StyleSheet.create({
   banner: {

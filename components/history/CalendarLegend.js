@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, COMPACT_FONT_SCALE, spacing } from '../../theme';
 import { AppText } from '../common/AppText';
@@ -14,7 +15,7 @@ const ENTRIES = [
 ];
 
 /** Hidden from screen readers, since each day's label states the same facts. */
-export const CalendarLegend = () => (
+export const CalendarLegend = memo(() => (
   <View aria-hidden style={styles.legend}>
     {ENTRIES.map(({ title, mark }) => (
       <View key={title} style={styles.entry}>
@@ -29,7 +30,7 @@ export const CalendarLegend = () => (
       </View>
     ))}
   </View>
-);
+));
 
 const styles = StyleSheet.create({
   legend: {

@@ -9,7 +9,7 @@ import { DayHeading } from './DayHeading';
 import { VisitRow } from './VisitRow';
 
 /** Headings and rows in the first render, whatever the month's visit count. */
-const INITIAL_ITEM_COUNT = 10;
+const INITIAL_ITEM_COUNT = 8;
 
 const createSections = (days = [], selectedDate) =>
   days

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { BRISTOL_GROUPS, BRISTOL_TYPES } from '../../constants/bristol';
 import { describeBristolCounts } from '../../services/insights/insightsText';
 import { formatInteger } from '../../utils/format';
@@ -13,7 +14,7 @@ const GROUP_COLORS = {
   loose: 'warning',
 };
 
-export const BristolCard = ({ bristolCounts }) => {
+export const BristolCard = memo(({ bristolCounts }) => {
   const maxCount = Math.max(...bristolCounts);
   return (
     <ChartCard title="Stool shape" {...describeBristolCounts(bristolCounts)}>
@@ -30,4 +31,4 @@ export const BristolCard = ({ bristolCounts }) => {
         ))}
     </ChartCard>
   );
-};
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describeDailyCounts } from '../../services/insights/insightsText';
 import { useGetDailyCountsQuery } from '../../store/insights/insightsApi';
@@ -29,6 +30,18 @@ const toBar = (day, index, days) => ({
   isHighlighted: index === days.length - 1,
 });
 
+const DailyCountsChart = memo(({ dailyCounts }) => (
+  <ChartCard title="Visits per day" {...describeDailyCounts(dailyCounts)}>
+    {dailyCounts.visitCount > 0 ? (
+      <CountChart bars={dailyCounts.days.map(toBar)} />
+    ) : (
+      <View style={styles.emptyArt}>
+        <SpotIllustration name="chart" />
+      </View>
+    )}
+  </ChartCard>
+));
+
 /** `range` ends today. */
 export const DailyVisitsCard = ({ range }) => (
   <QueryContent
@@ -36,17 +49,7 @@ export const DailyVisitsCard = ({ range }) => (
     query={useGetDailyCountsQuery(range)}
     errorTitle="Your visits couldn’t be loaded"
   >
-    {dailyCounts => (
-      <ChartCard title="Visits per day" {...describeDailyCounts(dailyCounts)}>
-        {dailyCounts.visitCount > 0 ? (
-          <CountChart bars={dailyCounts.days.map(toBar)} />
-        ) : (
-          <View style={styles.emptyArt}>
-            <SpotIllustration name="chart" />
-          </View>
-        )}
-      </ChartCard>
-    )}
+    {dailyCounts => <DailyCountsChart dailyCounts={dailyCounts} />}
   </QueryContent>
 );
 

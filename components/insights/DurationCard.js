@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { describeDurations } from '../../services/insights/insightsText';
 import { formatDuration } from '../../utils/format';
 import { ChartCard } from '../charts/ChartCard';
 import { MeterRow } from '../charts/MeterRow';
 import { Icon } from '../common/Icon';
 
-export const DurationCard = ({ durations }) => {
+export const DurationCard = memo(({ durations }) => {
   const { timedCount, averageSec, longestSec } = durations;
   return (
     <ChartCard
@@ -33,4 +34,4 @@ export const DurationCard = ({ durations }) => {
       )}
     </ChartCard>
   );
-};
+});

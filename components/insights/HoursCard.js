@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useSelector } from 'react-redux';
 import { listPeakIndexes } from '../../services/insights/counts';
 import {
@@ -10,7 +11,7 @@ import { CountChart } from '../charts/CountChart';
 
 const LABEL_INTERVAL_HOURS = 6;
 
-export const HoursCard = ({ hourCounts }) => {
+export const HoursCard = memo(({ hourCounts }) => {
   const uses24HourClock = useSelector(selectUses24HourClock);
   const peakHours = listPeakIndexes(hourCounts);
   const bars = hourCounts.map((count, hour) => ({
@@ -31,4 +32,4 @@ export const HoursCard = ({ hourCounts }) => {
       {peakHours.length > 0 && <CountChart bars={bars} />}
     </ChartCard>
   );
-};
+});

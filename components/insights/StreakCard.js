@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useToday } from '../../hooks/useToday';
 import { describeStreaks } from '../../services/insights/insightsText';
 import { useGetStreaksQuery } from '../../store/insights/insightsApi';
@@ -7,7 +8,7 @@ import { MeterRow } from '../charts/MeterRow';
 import { Icon } from '../common/Icon';
 import { QueryContent } from '../common/QueryContent';
 
-export const StreakCard = () => (
+export const StreakCard = memo(() => (
   <QueryContent
     isInline
     query={useGetStreaksQuery(useToday())}
@@ -35,4 +36,4 @@ export const StreakCard = () => (
       </ChartCard>
     )}
   </QueryContent>
-);
+));

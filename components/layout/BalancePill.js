@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectBalance } from '../../store/walletSlice';
@@ -18,7 +19,7 @@ const formatBalance = balance => {
     : `${Math.floor(balance / 1000)}k`;
 };
 
-export const BalancePill = () => {
+export const BalancePill = memo(() => {
   const balance = useSelector(selectBalance);
   return (
     <View
@@ -33,7 +34,7 @@ export const BalancePill = () => {
       </AppText>
     </View>
   );
-};
+});
 
 const styles = StyleSheet.create({
   pill: {

@@ -3,6 +3,7 @@ import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { colors, COMPACT_FONT_SCALE, spacing } from '../../theme';
 import { SpotIllustration } from '../art/SpotIllustration';
 import { AppText } from '../common/AppText';
+import { Deferred } from '../common/Deferred';
 import { ScrollContent } from '../common/ScrollContent';
 import { TextButton } from '../common/TextButton';
 import { BenefitList } from './BenefitList';
@@ -74,7 +75,9 @@ export const MembershipOffer = ({ billing }) => {
         <BenefitList />
         {isCompact && checkout}
         {isCompact && <RenewalTerms />}
-        <MemberItemGallery />
+        <Deferred>
+          <MemberItemGallery />
+        </Deferred>
         {!isCompact && <RenewalTerms />}
       </ScrollContent>
       {!isCompact && checkout}

@@ -1,6 +1,7 @@
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { usePlatform } from '../../context/PlatformContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useContentWidth } from '../../hooks/useContentWidth';
 import { useLayoutWidth } from '../../hooks/useLayoutWidth';
 import { shareCardImage } from '../../services/reports/reportSharing';
 import { radii } from '../../theme';
@@ -12,7 +13,7 @@ import { ReportCard } from './card/ReportCard';
 
 export const CardSection = ({ summary, captureElement }) => {
   const platform = usePlatform();
-  const [width, measureWidth] = useLayoutWidth();
+  const [width, measureWidth] = useLayoutWidth(useContentWidth());
 
   const sharing = useAsyncAction(async () => {
     // A second card is drawn at the image's own resolution, so it is never upscaled.

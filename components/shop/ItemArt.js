@@ -1,6 +1,5 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLayoutWidth } from '../../hooks/useLayoutWidth';
 import { radii } from '../../theme';
 import { Companion } from '../art/companions/Companion';
 import { DecorationThumbnail } from '../art/decorations/DecorationThumbnail';
@@ -11,26 +10,20 @@ const DECORATION_SIZE = 84;
 
 const TILE_COLORS = { companion: '#B9D3BC', decoration: '#EFE6D2' };
 
-export const ItemArt = memo(({ itemId, type }) => {
-  const [width, onLayout] = useLayoutWidth();
-  return (
-    <View
-      aria-hidden
-      onLayout={onLayout}
-      style={[styles.tile, { backgroundColor: TILE_COLORS[type] }]}
-    >
-      {type === 'companion' && (
-        <Companion companionId={itemId} size={ART_HEIGHT} />
-      )}
-      {type === 'decoration' && (
-        <DecorationThumbnail decorationId={itemId} size={DECORATION_SIZE} />
-      )}
-      {type === 'room' && width > 0 && (
-        <RoomThumbnail roomId={itemId} width={width} height={ART_HEIGHT} />
-      )}
-    </View>
-  );
-});
+export const ItemArt = memo(({ itemId, type }) => (
+  <View
+    aria-hidden
+    style={[styles.tile, { backgroundColor: TILE_COLORS[type] }]}
+  >
+    {type === 'companion' && (
+      <Companion companionId={itemId} size={ART_HEIGHT} />
+    )}
+    {type === 'decoration' && (
+      <DecorationThumbnail decorationId={itemId} size={DECORATION_SIZE} />
+    )}
+    {type === 'room' && <RoomThumbnail roomId={itemId} height={ART_HEIGHT} />}
+  </View>
+));
 
 const styles = StyleSheet.create({
   tile: {

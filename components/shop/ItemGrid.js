@@ -1,20 +1,31 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
+import { Deferred } from '../common/Deferred';
 import { ItemCard } from './ItemCard';
 
-export const ItemGrid = ({ items, selectedId, onSelect }) => (
-  <View role="radiogroup" aria-label="Items" style={styles.grid}>
-    {items.map(item => (
-      <View key={item.id} style={styles.cell}>
-        <ItemCard
-          item={item}
-          isSelected={item.id === selectedId}
-          onPress={() => onSelect(item.id)}
-        />
-      </View>
-    ))}
-  </View>
-);
+/** Two rows, which fill the tallest phone. */
+const INITIAL_ITEM_COUNT = 4;
+
+export const ItemGrid = ({ items, selectedId, onSelect }) => {
+  const renderCell = item => (
+    <View key={item.id} style={styles.cell}>
+      <ItemCard
+        item={item}
+        isSelected={item.id === selectedId}
+        onPress={() => onSelect(item.id)}
+      />
+    </View>
+  );
+
+  return (
+    <View role="radiogroup" aria-label="Items" style={styles.grid}>
+      {items.slice(0, INITIAL_ITEM_COUNT).map(renderCell)}
+      <Deferred key={items[0].type}>
+        {items.slice(INITIAL_ITEM_COUNT).map(renderCell)}
+      </Deferred>
+    </View>
+  );
+};
 
 const CELL_PADDING = spacing.md / 2;
 

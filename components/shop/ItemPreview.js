@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useContentWidth } from '../../hooks/useContentWidth';
 import { colors, radii, spacing } from '../../theme';
 import { formatCount, formatInteger } from '../../utils/format';
 import { RoomScene } from '../art/rooms/RoomScene';
@@ -10,6 +11,7 @@ import { Icon } from '../common/Icon';
 
 /** The action moves under the text when less than this is left beside it. */
 const MIN_TEXT_WIDTH = 112;
+const SCENE_ASPECT_RATIO = 1.75;
 
 const getButtonProps = (action, { name, priceRolls }) =>
   ({
@@ -44,6 +46,7 @@ export const ItemPreview = ({
   onAction,
 }) => {
   const isFocused = useIsFocused();
+  const width = useContentWidth();
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.card}>
@@ -56,6 +59,7 @@ export const ItemPreview = ({
           {...previewedItems}
           mood={isJustBought ? 'celebrating' : 'idle'}
           isAnimated={isFocused}
+          estimatedSize={{ width, height: width / SCENE_ASPECT_RATIO }}
           style={styles.scene}
         />
       </View>
@@ -98,7 +102,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.scene,
     backgroundColor: colors.surface,
   },
-  scene: { aspectRatio: 1.75, borderRadius: 0 },
+  scene: { aspectRatio: SCENE_ASPECT_RATIO, borderRadius: 0 },
   // The minimum height fits a two-line caption, so selecting never moves the grid.
   bar: {
     flexDirection: 'row',

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { useSelector } from 'react-redux';
@@ -54,7 +55,7 @@ const EmptyBoardArt = () => (
 );
 
 /** The cork board in the room. It shows up to three notes, and opens the wall. */
-export const WallBoard = () => {
+export const WallBoard = memo(() => {
   const navigation = useNavigation();
   const noteCount = useSelector(selectNoteCount);
   const unreadCount = useSelector(selectUnreadNoteIds).length;
@@ -98,7 +99,7 @@ export const WallBoard = () => {
       <UnreadBadge count={unreadCount} style={styles.badge} />
     </Touchable>
   );
-};
+});
 
 const styles = StyleSheet.create({
   board: { flex: 1 },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, MIN_TOUCH_SIZE } from '../../theme';
 import { AppText } from '../common/AppText';
@@ -6,7 +7,7 @@ import { Icon } from '../common/Icon';
 /** The blue that system maps use for the current position. */
 const USER_DOT_COLOR = '#2F80ED';
 
-export const ToiletPin = ({ isApproximate, isSelected }) => (
+export const ToiletPin = memo(({ isApproximate, isSelected }) => (
   <View style={[styles.touchArea, isApproximate && styles.labelledTouchArea]}>
     <View
       style={[
@@ -32,9 +33,9 @@ export const ToiletPin = ({ isApproximate, isSelected }) => (
       </AppText>
     )}
   </View>
-);
+));
 
-export const ClusterPin = ({ toiletCount }) => (
+export const ClusterPin = memo(({ toiletCount }) => (
   <View style={styles.touchArea}>
     <View style={[styles.pin, styles.cluster]}>
       <AppText variant="captionBold" allowFontScaling={false}>
@@ -42,7 +43,7 @@ export const ClusterPin = ({ toiletCount }) => (
       </AppText>
     </View>
   </View>
-);
+));
 
 /** The halo stays visible around a toilet pin at the same position. */
 export const UserPin = () => (

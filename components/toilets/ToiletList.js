@@ -9,6 +9,8 @@ import { LocationNotice } from './LocationNotice';
 import { ToiletListHeader } from './ToiletListHeader';
 import { ToiletRow } from './ToiletRow';
 
+const INITIAL_ROW_COUNT = 5;
+
 const FAILURE_TITLES = {
   offline: 'Offline',
   failed: 'Toilets couldn’t be updated',
@@ -69,6 +71,7 @@ export const ToiletList = ({
           onDirections={onDirections}
         />
       )}
+      initialNumToRender={INITIAL_ROW_COUNT}
       ListHeaderComponent={header}
       ListEmptyComponent={
         <EmptyToiletList

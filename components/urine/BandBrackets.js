@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { URINE_BANDS } from '../../constants/urineScale';
 import { getBandLabel } from '../../services/urine/readingText';
@@ -7,7 +8,7 @@ import { AppText } from '../common/AppText';
 export const BAND_BRACKETS_HEIGHT = 30;
 
 /** Labelled brackets under eight equal columns on white. `activeBand` is emphasised. */
-export const BandBrackets = ({ activeBand, hydrationTipsOn, style }) => (
+export const BandBrackets = memo(({ activeBand, hydrationTipsOn, style }) => (
   <View aria-hidden style={[styles.row, style]}>
     {URINE_BANDS.map(band => {
       const isActive = band === activeBand;
@@ -29,7 +30,7 @@ export const BandBrackets = ({ activeBand, hydrationTipsOn, style }) => (
       );
     })}
   </View>
-);
+));
 
 const styles = StyleSheet.create({
   row: {

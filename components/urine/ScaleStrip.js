@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getUrineShade, URINE_SHADES } from '../../constants/urineScale';
 import { spacing } from '../../theme';
@@ -5,7 +6,7 @@ import { BandBrackets } from './BandBrackets';
 import { UrineDrop } from './UrineDrop';
 
 /** The decorative scale as a row of drops on white, with `activeColour` enlarged. */
-export const ScaleStrip = ({ activeColour, hydrationTipsOn }) => (
+export const ScaleStrip = memo(({ activeColour, hydrationTipsOn }) => (
   <View aria-hidden style={styles.strip}>
     <View style={styles.drops}>
       {URINE_SHADES.map(({ value }) => (
@@ -19,7 +20,7 @@ export const ScaleStrip = ({ activeColour, hydrationTipsOn }) => (
       hydrationTipsOn={hydrationTipsOn}
     />
   </View>
-);
+));
 
 const styles = StyleSheet.create({
   strip: { gap: spacing.xs, marginTop: spacing.xs, marginBottom: -spacing.xs },

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { hasHiddenShade } from '../../constants/urineFlags';
 import { useReadingContext } from '../../hooks/urine/useReadingContext';
@@ -44,17 +44,23 @@ export const UrineColourField = ({
   const [openModal, setOpenModal] = useState(null);
   const closeModal = () => setOpenModal(null);
 
-  const applySelection = selection => {
-    if (selection.colour !== colour) {
-      onColourChange(selection.colour);
-    }
-    if (selection.flags !== flags) {
-      onFlagsChange(selection.flags);
-    }
-  };
+  const applySelection = useCallback(
+    selection => {
+      if (selection.colour !== colour) {
+        onColourChange(selection.colour);
+      }
+      if (selection.flags !== flags) {
+        onFlagsChange(selection.flags);
+      }
+    },
+    [colour, flags, onColourChange, onFlagsChange],
+  );
 
-  const selectColour = value =>
-    applySelection({ colour: value, flags: getFlagsForColour(flags, value) });
+  const selectColour = useCallback(
+    value =>
+      applySelection({ colour: value, flags: getFlagsForColour(flags, value) }),
+    [applySelection, flags],
+  );
 
   return (
     <View style={styles.field}>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { getUrineShade } from '../../constants/urineScale';
@@ -11,7 +12,7 @@ const OUTLINE_COLOR = '#8A8472';
  * A numbered drop, `size` points square. With `isShadeHidden` it is grey and
  * dashed. It is decorative: the parent supplies the accessible name.
  */
-export const UrineDrop = ({ value, size = 28, isShadeHidden = false }) => {
+export const UrineDrop = memo(({ value, size = 28, isShadeHidden = false }) => {
   const shade = getUrineShade(value);
   if (!shade) {
     return null;
@@ -40,7 +41,7 @@ export const UrineDrop = ({ value, size = 28, isShadeHidden = false }) => {
       </Text>
     </View>
   );
-};
+});
 
 const styles = StyleSheet.create({
   number: {

@@ -10,6 +10,7 @@ import {
 import { useSettings } from '../../hooks/useSettings';
 import { spacing } from '../../theme';
 import { Card } from '../common/Card';
+import { Deferred } from '../common/Deferred';
 import { FullScreenModal } from '../common/FullScreenModal';
 import { ScrollContent } from '../common/ScrollContent';
 import { SectionHeading } from '../common/SectionHeading';
@@ -43,27 +44,29 @@ export const UrineGuide = ({ onClose }) => {
             <TipList tips={READING_TIPS} />
           </Card>
         </GuideSection>
-        <GuideSection title="What changes the colour">
-          <Card style={styles.flags}>
-            {URINE_FLAGS.map(flag => (
-              <UrineFlagDetails key={flag.value} flag={flag} />
-            ))}
-          </Card>
-        </GuideSection>
-        <GuideSection title="When to see a doctor">
-          <BulletCard
-            title="Urgently"
-            titleColor="danger"
-            items={URGENT_SIGNS}
-          />
-          <BulletCard title="When you can" items={ROUTINE_SIGNS} />
-        </GuideSection>
-        <GuideSection title="The chart’s limits">
-          <BulletCard items={CHART_LIMITS} />
-        </GuideSection>
-        <GuideSection title="Sources">
-          <SourceList sources={getHealthSources('urine')} />
-        </GuideSection>
+        <Deferred>
+          <GuideSection title="What changes the colour">
+            <Card style={styles.flags}>
+              {URINE_FLAGS.map(flag => (
+                <UrineFlagDetails key={flag.value} flag={flag} />
+              ))}
+            </Card>
+          </GuideSection>
+          <GuideSection title="When to see a doctor">
+            <BulletCard
+              title="Urgently"
+              titleColor="danger"
+              items={URGENT_SIGNS}
+            />
+            <BulletCard title="When you can" items={ROUTINE_SIGNS} />
+          </GuideSection>
+          <GuideSection title="The chart’s limits">
+            <BulletCard items={CHART_LIMITS} />
+          </GuideSection>
+          <GuideSection title="Sources">
+            <SourceList sources={getHealthSources('urine')} />
+          </GuideSection>
+        </Deferred>
       </ScrollContent>
     </FullScreenModal>
   );

@@ -1,9 +1,9 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { TextButton } from '../common/TextButton';
 import { UrineGuide } from './UrineGuide';
 
 /** Opens the guide over the current view, which stays mounted. */
-export const UrineGuideButton = ({ color }) => {
+export const UrineGuideButton = memo(({ color }) => {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -16,4 +16,4 @@ export const UrineGuideButton = ({ color }) => {
       {isOpen && <UrineGuide onClose={() => setIsOpen(false)} />}
     </>
   );
-};
+});

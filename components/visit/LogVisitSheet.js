@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { MAX_AWARDS_PER_DAY } from '../../constants/rolls';
 import { useFormDefaults } from '../../hooks/visit/useFormDefaults';
@@ -19,7 +19,7 @@ const NoAwardHint = ({ isBackfilled }) => (
   </AppText>
 );
 
-const DraftSheet = ({ draft, defaults }) => {
+const DraftSheet = memo(({ draft, defaults }) => {
   const sheetRef = useRef(null);
   const closeSheet = () => sheetRef.current?.close();
   const { form, award, isBackfilled, save, discard, handleClose } = useLogVisit(
@@ -68,7 +68,7 @@ const DraftSheet = ({ draft, defaults }) => {
       />
     </BottomSheet>
   );
-};
+});
 
 /** Shows the open draft, over whichever screen is current. */
 export const LogVisitSheet = () => {

@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useSyncExternalStore } from 'react';
 import { usePlatform } from '../../context/PlatformContext';
 import { useHasServer, useIsOnline } from './useConnectivity';
 
@@ -10,17 +10,18 @@ import { useHasServer, useIsOnline } from './useConnectivity';
 export const useScreenPolling = (poll, intervalMs) => {
   const { appState } = usePlatform();
   const state = useSyncExternalStore(appState.subscribe, appState.getState);
-  const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const hasServer = useHasServer();
-  const isEnabled = state === 'active' && isFocused && isOnline && hasServer;
+  const isEnabled = state === 'active' && isOnline && hasServer;
 
-  useEffect(() => {
-    if (!isEnabled) {
-      return;
-    }
-    poll();
-    const timerId = setInterval(poll, intervalMs);
-    return () => clearInterval(timerId);
-  }, [intervalMs, isEnabled, poll]);
+  useFocusEffect(
+    useCallback(() => {
+      if (!isEnabled) {
+        return;
+      }
+      poll();
+      const timerId = setInterval(poll, intervalMs);
+      return () => clearInterval(timerId);
+    }, [intervalMs, isEnabled, poll]),
+  );
 };

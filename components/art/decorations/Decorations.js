@@ -1,8 +1,9 @@
+import { memo } from 'react';
 import { Outlined } from '../shapes';
 import { DECORATION_DESIGNS } from './designs';
 
 /** The SVG group of the decorations in `decorationIds`; unknown ids are ignored. */
-export const Decorations = ({ decorationIds, wallTop, ceilingY }) => (
+export const Decorations = memo(({ decorationIds, wallTop, ceilingY }) => (
   <Outlined width={2}>
     {Object.entries(DECORATION_DESIGNS)
       .filter(([id]) => decorationIds.includes(id))
@@ -10,4 +11,4 @@ export const Decorations = ({ decorationIds, wallTop, ceilingY }) => (
         <InRoom key={id} wallTop={wallTop} ceilingY={ceilingY} />
       ))}
   </Outlined>
-);
+));

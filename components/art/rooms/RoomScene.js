@@ -14,7 +14,10 @@ import { SpeechBubble } from './SpeechBubble';
 
 const INITIAL_SIZE = { width: SCENE_WIDTH, height: SCENE_WIDTH };
 
-/** Fills the box that `style` gives. `wall` is placed at the upper right. */
+/**
+ * Fills the box that `style` gives, and is drawn at `estimatedSize` until the
+ * first layout. `wall` is placed at the upper right.
+ */
 export const RoomScene = memo(
   ({
     roomId = 'classic',
@@ -25,9 +28,10 @@ export const RoomScene = memo(
     isAnimated = false,
     onCompanionPress,
     wall,
+    estimatedSize = INITIAL_SIZE,
     style,
   }) => {
-    const [size, setSize] = useState(INITIAL_SIZE);
+    const [size, setSize] = useState(estimatedSize);
     const isMoving = !useReducedMotion() && isAnimated;
     const { backgroundColor, Scenery, animation } = getRoomDesign(roomId);
     const companionTopY = getCompanionDesign(companionId).topY;
@@ -47,7 +51,11 @@ export const RoomScene = memo(
     const handleLayout = ({ nativeEvent }) => {
       const { width, height } = nativeEvent.layout;
       // A hidden screen reports an empty box.
-      if (width > 0 && height > 0) {
+      if (
+        width > 0 &&
+        height > 0 &&
+        (width !== size.width || height !== size.height)
+      ) {
         setSize({ width, height });
       }
     };

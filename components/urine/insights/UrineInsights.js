@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useSettings } from '../../../hooks/useSettings';
 import { useToday } from '../../../hooks/useToday';
 import { useGetUrineStatisticsQuery } from '../../../store/urine/urineApi';
@@ -5,7 +6,7 @@ import { QueryContent } from '../../common/QueryContent';
 import { UrineTrendCards } from './UrineTrendCards';
 
 /** Loads and draws the urine trends of the `dayCount` days up to today. */
-export const UrineInsights = ({ dayCount, onDayPress }) => {
+export const UrineInsights = memo(({ dayCount, onDayPress }) => {
   const { hydrationTipsOn } = useSettings();
   const query = useGetUrineStatisticsQuery({ endDate: useToday(), dayCount });
   return (
@@ -23,4 +24,4 @@ export const UrineInsights = ({ dayCount, onDayPress }) => {
       )}
     </QueryContent>
   );
-};
+});

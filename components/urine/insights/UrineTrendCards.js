@@ -1,25 +1,24 @@
+import { memo } from 'react';
 import { DayByDayCard } from './DayByDayCard';
 import { DistributionCard } from './DistributionCard';
 import { TimeOfDayCard } from './TimeOfDayCard';
 
 /** Draws `statistics`, a result of `calculateUrineStatistics`. It loads no visits. */
-export const UrineTrendCards = ({
-  statistics,
-  hydrationTipsOn,
-  onDayPress,
-}) => (
-  <>
-    <DistributionCard
-      statistics={statistics}
-      hydrationTipsOn={hydrationTipsOn}
-    />
-    {statistics.usableCount + statistics.excludedCount > 0 && (
-      <DayByDayCard
-        key={statistics.dayCount}
+export const UrineTrendCards = memo(
+  ({ statistics, hydrationTipsOn, onDayPress }) => (
+    <>
+      <DistributionCard
         statistics={statistics}
-        onDayPress={onDayPress}
+        hydrationTipsOn={hydrationTipsOn}
       />
-    )}
-    {statistics.hasTrend && <TimeOfDayCard statistics={statistics} />}
-  </>
+      {statistics.usableCount + statistics.excludedCount > 0 && (
+        <DayByDayCard
+          key={statistics.dayCount}
+          statistics={statistics}
+          onDayPress={onDayPress}
+        />
+      )}
+      {statistics.hasTrend && <TimeOfDayCard statistics={statistics} />}
+    </>
+  ),
 );

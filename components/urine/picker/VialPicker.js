@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { hasHiddenShade } from '../../../constants/urineFlags';
@@ -21,91 +22,93 @@ import { Vial } from './Vial';
  * The white card of eight vials. A drag is local state until release, so it
  * re-renders nothing outside this card.
  */
-export const VialPicker = ({
-  colour,
-  flags,
-  previousReading,
-  isFirstOfMorning,
-  hydrationTipsOn,
-  onChange,
-}) => {
-  const isMotionReduced = useReducedMotion();
-  const { draggedColour, gesture, measureStrip, selectShade } =
-    useShadeSelection({
-      colour,
-      onCommit: onChange,
-    });
-  const shownColour = draggedColour ?? colour;
-  const isShadeHidden = hasHiddenShade(flags);
-  const showsHydration = hydrationTipsOn && !isShadeHidden;
+export const VialPicker = memo(
+  ({
+    colour,
+    flags,
+    previousReading,
+    isFirstOfMorning,
+    hydrationTipsOn,
+    onChange,
+  }) => {
+    const isMotionReduced = useReducedMotion();
+    const { draggedColour, gesture, measureStrip, selectShade } =
+      useShadeSelection({
+        colour,
+        onCommit: onChange,
+      });
+    const shownColour = draggedColour ?? colour;
+    const isShadeHidden = hasHiddenShade(flags);
+    const showsHydration = hydrationTipsOn && !isShadeHidden;
 
-  return (
-    <Card isLight style={styles.card}>
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View
-          role="radiogroup"
-          aria-label="Urine colour"
-          collapsable={false}
-          onLayout={measureStrip}
-          style={styles.strip}
-        >
-          {URINE_SHADES.map(({ value, hex }) => {
-            const isSelected = value === shownColour;
-            return (
-              <Touchable
-                key={value}
-                role="radio"
-                label={getShadeLabel(value, showsHydration)}
-                aria-checked={isSelected}
-                onPress={() => selectShade(value)}
-                style={styles.column}
-              >
-                <Vial
-                  hex={hex}
-                  isSelected={isSelected}
-                  isMotionReduced={isMotionReduced}
-                />
-                <View
-                  style={[styles.badge, isSelected && styles.selectedBadge]}
+    return (
+      <Card isLight style={styles.card}>
+        <GestureDetector gesture={gesture} touchAction="pan-y">
+          <View
+            role="radiogroup"
+            aria-label="Urine colour"
+            collapsable={false}
+            onLayout={measureStrip}
+            style={styles.strip}
+          >
+            {URINE_SHADES.map(({ value, hex }) => {
+              const isSelected = value === shownColour;
+              return (
+                <Touchable
+                  key={value}
+                  role="radio"
+                  label={getShadeLabel(value, showsHydration)}
+                  aria-checked={isSelected}
+                  onPress={() => selectShade(value)}
+                  style={styles.column}
                 >
-                  <AppText
-                    variant="captionBold"
-                    color={isSelected ? 'textPrimary' : 'textOnLight'}
-                    maxFontSizeMultiplier={1.3}
+                  <Vial
+                    hex={hex}
+                    isSelected={isSelected}
+                    isMotionReduced={isMotionReduced}
+                  />
+                  <View
+                    style={[styles.badge, isSelected && styles.selectedBadge]}
                   >
-                    {value}
-                  </AppText>
-                </View>
-              </Touchable>
-            );
-          })}
-          <BandBrackets
-            activeBand={getUrineShade(shownColour)?.band}
-            hydrationTipsOn={showsHydration}
-            style={styles.brackets}
+                    <AppText
+                      variant="captionBold"
+                      color={isSelected ? 'textPrimary' : 'textOnLight'}
+                      maxFontSizeMultiplier={1.3}
+                    >
+                      {value}
+                    </AppText>
+                  </View>
+                </Touchable>
+              );
+            })}
+            <BandBrackets
+              activeBand={getUrineShade(shownColour)?.band}
+              hydrationTipsOn={showsHydration}
+              style={styles.brackets}
+            />
+          </View>
+        </GestureDetector>
+        <View style={styles.footer}>
+          <ShadeReadout
+            colour={shownColour}
+            {...describeSelection({
+              colour: shownColour,
+              flags,
+              previousReading,
+              isFirstOfMorning,
+              hydrationTipsOn,
+            })}
           />
+          {showsHydration && (
+            <AppText variant="micro" color="textOnLightMuted">
+              {FLUID_LIMIT_NOTE}
+            </AppText>
+          )}
         </View>
-      </GestureDetector>
-      <View style={styles.footer}>
-        <ShadeReadout
-          colour={shownColour}
-          {...describeSelection({
-            colour: shownColour,
-            flags,
-            previousReading,
-            isFirstOfMorning,
-            hydrationTipsOn,
-          })}
-        />
-        {showsHydration && (
-          <AppText variant="micro" color="textOnLightMuted">
-            {FLUID_LIMIT_NOTE}
-          </AppText>
-        )}
-      </View>
-    </Card>
-  );
-};
+      </Card>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, padding: 0 },

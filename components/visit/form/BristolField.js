@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   BRISTOL_GROUPS,
@@ -16,12 +16,12 @@ import { TextButton } from '../../common/TextButton';
 import { Touchable } from '../../common/Touchable';
 import { BristolGuide } from '../BristolGuide';
 
-const TypeOption = ({ type, isSelected, onPress }) => (
+const TypeOption = memo(({ type, isSelected, onPress }) => (
   <Touchable
     role="radio"
     label={`Type ${type.value}, ${type.name}`}
     aria-checked={isSelected}
-    onPress={onPress}
+    onPress={() => onPress(type)}
     style={[styles.option, isSelected && styles.selectedOption]}
   >
     <View style={styles.tile}>
@@ -49,7 +49,7 @@ const TypeOption = ({ type, isSelected, onPress }) => (
       {type.name}
     </AppText>
   </Touchable>
-);
+));
 
 const describeType = value => {
   if (value === null) {
@@ -63,10 +63,13 @@ export const BristolField = ({ value, error, onChange }) => {
   const { haptics } = usePlatform();
   const [isGuideOpen, setIsGuideOpen] = useState(false);
 
-  const selectType = type => {
-    haptics.playSelection();
-    onChange(type.value);
-  };
+  const selectType = useCallback(
+    type => {
+      haptics.playSelection();
+      onChange(type.value);
+    },
+    [haptics, onChange],
+  );
 
   return (
     <View style={styles.field}>
@@ -84,7 +87,7 @@ export const BristolField = ({ value, error, onChange }) => {
             key={type.value}
             type={type}
             isSelected={type.value === value}
-            onPress={() => selectType(type)}
+            onPress={selectType}
           />
         ))}
       </View>

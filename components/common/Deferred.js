@@ -1,0 +1,8 @@
+import { useDeferredValue } from 'react';
+
+/**
+ * Mounts `children` in an interruptible render after the first one, so that
+ * content below the fold does not delay a screen's first frame.
+ */
+export const Deferred = ({ children }) =>
+  useDeferredValue(true, false) ? children : null;
