@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../theme';
 import { formatCount, formatInteger } from '../../utils/format';
@@ -21,22 +22,10 @@ const getOwnership = ({ isEquipped, isOwned, isLocked }) => {
     : null;
 };
 
-export const ItemCard = ({ item, isSelected, onPress }) => {
+const CardContent = memo(({ item }) => {
   const ownership = getOwnership(item);
-  const labelParts = [
-    item.name,
-    ownership?.text ?? formatCount(item.priceRolls, 'roll'),
-    item.memberOnly && 'members only',
-  ];
-
   return (
-    <Touchable
-      role="radio"
-      label={labelParts.filter(Boolean).join(', ')}
-      aria-checked={isSelected}
-      onPress={onPress}
-      style={[styles.card, isSelected && styles.selectedCard]}
-    >
+    <>
       <ItemArt itemId={item.id} type={item.type} />
       {item.memberOnly && <MemberBadge style={styles.badge} />}
       <View style={styles.details}>
@@ -58,6 +47,26 @@ export const ItemCard = ({ item, isSelected, onPress }) => {
           </AppText>
         </View>
       </View>
+    </>
+  );
+});
+
+export const ItemCard = ({ item, isSelected, onPress }) => {
+  const labelParts = [
+    item.name,
+    getOwnership(item)?.text ?? formatCount(item.priceRolls, 'roll'),
+    item.memberOnly && 'members only',
+  ];
+
+  return (
+    <Touchable
+      role="radio"
+      label={labelParts.filter(Boolean).join(', ')}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.card, isSelected && styles.selectedCard]}
+    >
+      <CardContent item={item} />
     </Touchable>
   );
 };

@@ -59,7 +59,7 @@ const describeType = value => {
   return `${value} · ${name}. ${BRISTOL_GROUPS[group].meaning}`;
 };
 
-export const BristolField = ({ value, error, onChange }) => {
+export const BristolField = memo(({ value, error, onChange }) => {
   const { haptics } = usePlatform();
   const [isGuideOpen, setIsGuideOpen] = useState(false);
 
@@ -101,7 +101,7 @@ export const BristolField = ({ value, error, onChange }) => {
       {isGuideOpen && <BristolGuide onClose={() => setIsGuideOpen(false)} />}
     </View>
   );
-};
+});
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { MAX_NOTE_LENGTH } from '../../../constants/visit';
@@ -9,7 +9,7 @@ import { ChipGroup } from '../../common/ChipGroup';
 import { LinkRow } from '../../common/LinkRow';
 import { TextField } from '../../common/TextField';
 
-export const NoteFields = ({ scrollingApps }) => {
+export const NoteFields = memo(({ scrollingApps }) => {
   const note = useController({ name: 'note' });
   const app = useController({ name: 'scrollingApp' });
   const [isExpanded, setIsExpanded] = useState(
@@ -69,6 +69,6 @@ export const NoteFields = ({ scrollingApps }) => {
       />
     </View>
   );
-};
+});
 
 const styles = StyleSheet.create({ fields: { gap: spacing.md } });

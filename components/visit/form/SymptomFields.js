@@ -1,4 +1,4 @@
-import { useContext, useRef, useState } from 'react';
+import { memo, useContext, useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { FEELINGS } from '../../../constants/visit';
@@ -9,7 +9,7 @@ import { ChipGroup } from '../../common/ChipGroup';
 import { SectionHeading } from '../../common/SectionHeading';
 import { BloodAdvisory } from '../BloodAdvisory';
 
-export const SymptomFields = () => {
+export const SymptomFields = memo(() => {
   const { field: feeling } = useController({ name: 'feeling' });
   const { field: bloodSeen } = useController({ name: 'bloodSeen' });
   const { revealView } = useContext(ScrollRevealContext);
@@ -44,6 +44,6 @@ export const SymptomFields = () => {
       )}
     </View>
   );
-};
+});
 
 const styles = StyleSheet.create({ fields: { gap: spacing.sm } });

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { usePlatform } from '../../../context/PlatformContext';
@@ -103,12 +103,12 @@ const DurationFields = () => {
   );
 };
 
-export const TimingFields = () => (
+export const TimingFields = memo(() => (
   <View style={styles.fields}>
     <StartFields />
     <DurationFields />
   </View>
-);
+));
 
 const styles = StyleSheet.create({
   fields: { gap: spacing.md },

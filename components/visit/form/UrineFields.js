@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { toLocalDate } from '../../../utils/dates';
 import { UrineColourField } from '../../urine/UrineColourField';
 
 /** Connects the urine colour chart to the visit form. */
-export const UrineFields = ({ visitId }) => {
+export const UrineFields = memo(({ visitId }) => {
   const colour = useController({ name: 'urineColour' });
   const flags = useController({ name: 'urineFlags' });
   const bloodSeen = useController({ name: 'bloodSeen' });
@@ -26,4 +27,4 @@ export const UrineFields = ({ visitId }) => {
       onBloodSeenChange={bloodSeen.field.onChange}
     />
   );
-};
+});
