@@ -1,23 +1,17 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useHasPassed } from '../../hooks/useHasPassed';
 import { cancelSession, finishSession } from '../../store/visit/sessionThunks';
 import { Button } from '../common/Button';
 import { ConfirmDialog } from '../common/ConfirmDialog';
+import { DoubleTapGuard } from '../common/DoubleTapGuard';
 import { FieldError } from '../common/FieldError';
 import { TextButton } from '../common/TextButton';
 import { TimerText } from './TimerText';
 
-// Finish appears where Start was, so a double tap on Start would reach it.
-const DOUBLE_TAP_WINDOW_MS = 300;
-
 export const SessionControls = ({ session }) => {
   const dispatch = useDispatch();
   const [isConfirmingCancel, setIsConfirmingCancel] = useState(false);
-  const [mountedAt] = useState(Date.now);
-  const canFinish = useHasPassed(mountedAt + DOUBLE_TAP_WINDOW_MS);
   const finish = useAsyncAction(
     () => dispatch(finishSession()),
     'The timer couldn’t be stopped. Try again.',
@@ -31,13 +25,9 @@ export const SessionControls = ({ session }) => {
     <>
       <TimerText session={session} />
       <FieldError message={finish.error} />
-      <Button
-        size="large"
-        title="Finish"
-        disabled={!canFinish}
-        onPress={finish.run}
-        style={styles.finishButton}
-      />
+      <DoubleTapGuard>
+        <Button size="large" title="Finish" onPress={finish.run} />
+      </DoubleTapGuard>
       <TextButton
         title="Cancel visit"
         onPress={() => setIsConfirmingCancel(true)}
@@ -57,5 +47,3 @@ export const SessionControls = ({ session }) => {
     </>
   );
 };
-
-const styles = StyleSheet.create({ finishButton: { opacity: 1 } });

@@ -1,10 +1,11 @@
 import { useContext, useEffect, useImperativeHandle, useRef } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import RBSheet from 'react-native-raw-bottom-sheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OpenModalContext } from '../../context/OpenModalContext';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { colors, radii, spacing } from '../../theme';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { ModalRoot } from './ModalRoot';
 
 const ANIMATION_DURATION_MS = 200;
@@ -59,9 +60,11 @@ export const BottomSheet = ({ ref, label, onClose, children }) => {
       }}
     >
       <ModalRoot>
-        <View style={[styles.content, { paddingBottom: insets.bottom }]}>
+        <DoubleTapGuard
+          style={[styles.content, { paddingBottom: insets.bottom }]}
+        >
           {children}
-        </View>
+        </DoubleTapGuard>
       </ModalRoot>
     </RBSheet>
   );

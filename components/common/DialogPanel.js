@@ -2,6 +2,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../../theme';
 import { AppText } from './AppText';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { ScrollContent } from './ScrollContent';
 
 /** A dialog's scrim and card, filling its parent. `Dialog` adds the modal. */
@@ -28,7 +29,7 @@ export const DialogPanel = ({ art, title, message, children }) => {
               {message}
             </AppText>
           )}
-          <View style={styles.content}>{children}</View>
+          <DoubleTapGuard style={styles.content}>{children}</DoubleTapGuard>
         </View>
       </ScrollContent>
     </KeyboardAvoidingView>

@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { colors, COMPACT_FONT_SCALE, spacing } from '../../theme';
 import { AppText } from './AppText';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { IconButton } from './IconButton';
 import { ModalRoot } from './ModalRoot';
 
@@ -31,7 +32,7 @@ export const FullScreenModal = ({
     >
       <ModalRoot>
         {isLight && <StatusBar barStyle="dark-content" />}
-        <View
+        <DoubleTapGuard
           style={[
             styles.page,
             isLight && styles.lightPage,
@@ -56,7 +57,7 @@ export const FullScreenModal = ({
             />
           </View>
           {children}
-        </View>
+        </DoubleTapGuard>
       </ModalRoot>
     </Modal>
   );

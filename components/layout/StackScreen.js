@@ -1,12 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../theme';
+import { DoubleTapGuard } from '../common/DoubleTapGuard';
 import { ScreenHeader } from './ScreenHeader';
 
 /** The frame of a pushed screen. `actions` are shown at the header's right. */
 export const StackScreen = ({ title, subtitle, actions, children }) => {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
 
   return (
@@ -19,7 +21,9 @@ export const StackScreen = ({ title, subtitle, actions, children }) => {
         >
           {actions}
         </ScreenHeader>
-        {children}
+        <DoubleTapGuard isActive={isFocused} style={styles.content}>
+          {children}
+        </DoubleTapGuard>
       </KeyboardAvoidingView>
     </View>
   );

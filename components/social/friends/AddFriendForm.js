@@ -55,6 +55,7 @@ export const AddFriendForm = () => {
         <Button
           title="Add"
           label="Add friend"
+          disabled={form.value === ''}
           isBusy={form.isBusy}
           onPress={form.submit}
         />

@@ -111,6 +111,33 @@ describe('when the balance cannot be read after the commit', () => {
   });
 });
 
+test('the second tap of a double tap on Finish does not reach the form', async () => {
+  await renderApp();
+  await press('Start');
+  fireEvent.press(screen.getByLabelText('Finish'));
+  await advanceTime(100);
+
+  await press('Blood seen');
+
+  expect(screen.getByLabelText('Blood seen')).not.toBeChecked();
+});
+
+test('the second tap of a double tap on Save in Edit visit does not reach Delete', async () => {
+  const platform = await createTestPlatform();
+  await logVisit(platform);
+  await renderApp(platform);
+  for (const label of ['History', /^Visit at/, 'Edit visit', 'Great']) {
+    await press(label);
+  }
+  fireEvent.press(screen.getByLabelText('Save'));
+  await advanceTime(100);
+  await advanceTime(100);
+
+  await press('Delete visit');
+
+  expect(await listAllVisits(platform)).toMatchObject([{ feeling: 'great' }]);
+});
+
 test('a missing type gets a message', async () => {
   await finishTimedVisit();
 

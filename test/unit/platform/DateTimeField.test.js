@@ -1,6 +1,6 @@
 import { tzOffset } from '@date-fns/tz';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { DateTimeField } from '../../../platform/DateTimeField';
@@ -89,6 +89,8 @@ test('on iOS the dialog reports the time and Done closes it', () => {
   openField('ios', { mode: 'time', value: '08:00', onChange });
   const date = new Date('2020-01-15T21:45:00+01:00');
   fireEvent(screen.getByTestId('picker'), 'valueChange', {}, date);
+  // The dialog ignores presses until its double tap guard has ended.
+  act(() => jest.runOnlyPendingTimers());
   fireEvent.press(screen.getByRole('button', { name: 'Done' }));
   expect(onChange).toHaveBeenCalledWith('21:45');
   expect(screen.queryByTestId('picker')).toBeNull();
