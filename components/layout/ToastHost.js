@@ -7,12 +7,14 @@ import { selectToast, toastHidden } from '../../store/toastSlice';
 import { colors, radii, spacing } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
+import { IconButton } from '../common/IconButton';
 import { TextButton } from '../common/TextButton';
 
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 8000;
+const HEADER_CLEARANCE = 74;
 
-/** Shows the toast over the header, clear of the keyboard and of main buttons. */
+/** Shows the toast under the header, clear of the keyboard and of main buttons. */
 export const ToastHost = () => {
   const dispatch = useDispatch();
   const insets = useSafeAreaInsets();
@@ -46,7 +48,7 @@ export const ToastHost = () => {
       style={[
         styles.toast,
         !toast.button && styles.passiveToast,
-        { top: insets.top + spacing.xs },
+        { top: insets.top + HEADER_CLEARANCE },
       ]}
     >
       <Icon
@@ -57,11 +59,21 @@ export const ToastHost = () => {
         {toast.message}
       </AppText>
       {toast.button && (
-        <TextButton
-          title={toast.button.title}
-          color="primary"
-          onPress={handlePress}
-        />
+        <>
+          <TextButton
+            title={toast.button.title}
+            color="primary"
+            onPress={handlePress}
+          />
+          <IconButton
+            icon="close"
+            size={20}
+            color="textOnLightMuted"
+            label="Dismiss"
+            onPress={() => dispatch(toastHidden())}
+            style={styles.dismissButton}
+          />
+        </>
       )}
     </View>
   );
@@ -82,6 +94,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.lightSurfaceRaised,
     boxShadow: '0 4px 16px rgba(0, 0, 0, 0.5)',
   },
+  dismissButton: { marginHorizontal: -spacing.sm },
   passiveToast: { pointerEvents: 'none' },
   message: { flex: 1, paddingVertical: spacing.md },
 });

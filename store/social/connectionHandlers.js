@@ -20,11 +20,21 @@ export const createConnectionHandlers = (dispatch, getState) => {
     }
   };
 
+  // Notes and gifts often arrive together, and one must not hide the other.
+  const announceArrival = (topic, message) => {
+    const current = selectToast(getState());
+    showUpdateToast(
+      current?.topic && current.topic !== topic
+        ? { message: `${current.message}\n${message}` }
+        : { topic, message },
+    );
+  };
+
   return {
     cache: {
       onChange: cache => dispatch(socialStateChanged({ cache })),
       onNotesReceived: notes =>
-        showUpdateToast({ message: describeNewNotes(notes) }),
+        announceArrival('notes', describeNewNotes(notes)),
     },
     outbox: {
       onChange: outbox => dispatch(socialStateChanged({ outbox })),
@@ -45,7 +55,7 @@ export const createConnectionHandlers = (dispatch, getState) => {
     onGiftsCredited: async newGifts => {
       await dispatch(refreshRolls());
       if (newGifts.length > 0) {
-        showUpdateToast({ message: describeNewGifts(newGifts) });
+        announceArrival('gifts', describeNewGifts(newGifts));
       }
     },
     onSyncFinished: error => {

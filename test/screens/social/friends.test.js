@@ -113,6 +113,26 @@ test('a gift above the balance says how many more rolls are needed', async () =>
   expectText('You need 2 more rolls.');
 });
 
+test('a gift and a note that arrive together are both announced', async () => {
+  const { platform, friend } = await openFriends();
+  const gift = await friend.sendRolls(5);
+  const note = await friend.sendNote('Hello');
+  await act(async () => {
+    platform.push.emitEvent({ type: 'gift', id: gift.id });
+    platform.push.emitEvent({ type: 'note', id: note.id });
+  });
+  await waitUntilIdle();
+
+  expectText(/sent you 5 rolls/);
+  expectText(/New note on your wall/);
+});
+
+test('Add is disabled while the code field is empty', async () => {
+  await openFriends();
+
+  expect(screen.getByLabelText('Add friend')).toBeDisabled();
+});
+
 test('a pushed gift raises the balance and shows a toast', async () => {
   const { platform, friend } = await openFriends();
   const { id } = await friend.sendRolls(5);
