@@ -46,7 +46,7 @@ ERROR_DEFINITIONS = {
         422, "That text is blank or has characters that cannot be shown. Try typing it again."
     ),
     ErrorCode.INVALID_LOCAL_DATE: ErrorDefinition(
-        422, "Your phone's date looks wrong. Check its date and time, then try again."
+        422, "The date on your phone looks wrong. Correct it, then try again."
     ),
     ErrorCode.INVALID_CREDENTIALS: ErrorDefinition(
         403, "Twoply could not recognise this phone, so Friends is not available."
@@ -56,7 +56,7 @@ ERROR_DEFINITIONS = {
         404, "That code did not match anyone. Check it and try again."
     ),
     ErrorCode.OWN_INVITE_CODE: ErrorDefinition(
-        409, "That is your own code. Enter a friend's code instead."
+        409, "That is your own code. Enter the code of a friend instead."
     ),
     ErrorCode.BLOCKED_BY_YOU: ErrorDefinition(
         409, "You blocked this person, so they cannot be added again."
@@ -72,7 +72,7 @@ ERROR_DEFINITIONS = {
         409, "You can give up to 100 rolls a day. Send fewer, or try again tomorrow."
     ),
     ErrorCode.NOTE_CAP_REACHED: ErrorDefinition(
-        409, "You have sent all of today's notes. You can send more tomorrow."
+        409, "You have sent all your notes for today. You can send more tomorrow."
     ),
     ErrorCode.ID_CONFLICT: ErrorDefinition(409, "That could not be sent. Try sending it again."),
     ErrorCode.NOTE_NOT_FOUND: ErrorDefinition(404, "That note is no longer on your wall."),

@@ -94,6 +94,16 @@ export const describeHours = (hourCounts, uses24HourClock) => {
   };
 };
 
+const describePeakTypes = peakTypes => {
+  if (peakTypes.length > MAX_NAMED_PEAK_COUNT) {
+    return 'and no type stands out';
+  }
+  const [{ value, name }] = peakTypes;
+  return peakTypes.length === 1
+    ? `most often type ${value} · ${name}`
+    : `most often types ${peakTypes.map(type => type.value).join(' and ')}`;
+};
+
 export const describeBristolCounts = bristolCounts => {
   const stoolCount = sumCounts(bristolCounts);
   if (stoolCount === 0) {
@@ -122,14 +132,12 @@ export const describeBristolCounts = bristolCounts => {
     };
   }
   const idealShare = countStoolsInGroup(bristolCounts, 'ideal') / stoolCount;
-  const mostOften =
-    peakTypes.length === 1
-      ? `type ${value} · ${name}`
-      : `types ${peakTypes.map(type => type.value).join(', ')}`;
   return {
     figure: `${Math.round(100 * idealShare)}%`,
     finding: 'in the ideal range',
-    details: [`${formatCount(stoolCount, 'stool')}, most often ${mostOften}`],
+    details: [
+      `${formatCount(stoolCount, 'stool')}, ${describePeakTypes(peakTypes)}`,
+    ],
     summary,
   };
 };

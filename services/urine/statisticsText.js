@@ -26,10 +26,16 @@ export const describeChange = ({ lightPercentChange, dayCount }) => {
   return `${direction} ${amount} on ${previousPeriod}`;
 };
 
-export const describeModes = ({ modes }) =>
-  modes.length === 1
+const MAX_NAMED_MODE_COUNT = 3;
+
+export const describeModes = ({ modes }) => {
+  if (modes.length > MAX_NAMED_MODE_COUNT) {
+    return 'No shade stands out';
+  }
+  return modes.length === 1
     ? `Most often ${getShadeTitle(modes[0])}`
     : `Most often ${joinWithAnd(modes)}, equally`;
+};
 
 /** Returns null when no reading was excluded. */
 export const describeExcluded = ({ excludedCount }) =>

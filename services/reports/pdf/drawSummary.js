@@ -123,8 +123,9 @@ const drawRemarks = (writer, summary, y) => {
       'day',
     )}, averaging ${formatDailyAverage(
       summary,
-    )} a day. Untimed visits are left out of the times above.`,
+    )} a day. Days before logging began, and days still to come, are not counted.`,
     `Other urine appearances: ${flags.join(', ') || 'none logged'}.`,
+    'Untimed visits are left out of the times above.',
     'Self-reported, with no volumes measured. Colours were matched by eye. Times are local to each visit.',
   ];
   const lines = wrapCellText(writer, remarks.join('\n'), CONTENT_WIDTH);

@@ -178,3 +178,7 @@ test('the median is always a recorded shade, with at most half on either side', 
     { seed: 1 },
   );
 });
+
+test('a tie of four shades names none of them', () => {
+  expect(describeModes({ modes: [2, 3, 4, 5] })).toBe('No shade stands out');
+});
