@@ -1,19 +1,21 @@
+import { createEmitter } from './createEmitter';
+
 /** An emitter that keeps its latest event until there is a listener for it. */
 export const createBufferedEmitter = () => {
-  const listeners = new Set();
+  const emitter = createEmitter();
   let bufferedEvent = null;
 
   const emit = event => {
-    bufferedEvent = listeners.size === 0 ? event : null;
-    [...listeners].forEach(listener => listener(event));
+    bufferedEvent = emitter.hasListeners() ? null : event;
+    emitter.emit(event);
   };
 
   const subscribe = listener => {
-    listeners.add(listener);
+    const unsubscribe = emitter.subscribe(listener);
     if (bufferedEvent) {
       emit(bufferedEvent);
     }
-    return () => listeners.delete(listener);
+    return unsubscribe;
   };
 
   return { emit, subscribe };

@@ -1,4 +1,4 @@
-import { createEmitter } from '../../test/fakes/createEmitter';
+import { createEmitter } from '../../utils/createEmitter';
 
 /**
  * The push interface with events on demand. It also forwards the events of

@@ -1,4 +1,5 @@
 import { SOCIAL_POLL_INTERVAL_MS } from '../../constants/social';
+import { createEmitter } from '../../utils/createEmitter';
 
 /**
  * The push interface without a vendor. After `registerDevice(api)`, which returns
@@ -6,7 +7,7 @@ import { SOCIAL_POLL_INTERVAL_MS } from '../../constants/social';
  * emits `{type: 'note' | 'gift', id}` once for each unread note or waiting gift.
  */
 export const createPollingPush = ({ appState, network }) => {
-  const listeners = new Set();
+  const { subscribe, emit } = createEmitter();
 
   const listEvents = async api => {
     const [notes, gifts] = await Promise.all([
@@ -30,9 +31,7 @@ export const createPollingPush = ({ appState, network }) => {
       const newEvents = events.filter(({ id }) => !emittedIds.has(id));
       emittedIds = new Set(events.map(({ id }) => id));
       if (isRegistered) {
-        newEvents.forEach(event =>
-          [...listeners].forEach(listener => listener(event)),
-        );
+        newEvents.forEach(event => emit(event));
       }
     };
 
@@ -59,11 +58,5 @@ export const createPollingPush = ({ appState, network }) => {
     };
   };
 
-  return {
-    registerDevice,
-    subscribeToEvents: listener => {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-  };
+  return { registerDevice, subscribeToEvents: subscribe };
 };

@@ -1,4 +1,4 @@
-import { createEmitter } from './createEmitter';
+import { createEmitter } from '../../utils/createEmitter';
 
 export const createFakeAppState = () => {
   const emitter = createEmitter();

@@ -1,7 +1,7 @@
 import { FlowParser } from '@react-native/codegen/lib/parsers/flow/parser';
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
-import { createEmitter } from '../fakes/createEmitter';
+import { createEmitter } from '../../utils/createEmitter';
 
 const SPEC_DIRECTORY = path.resolve(__dirname, '../../platform/specs');
 

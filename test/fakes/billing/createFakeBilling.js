@@ -1,6 +1,6 @@
 import { WEEKLY_PLAN, YEARLY_PLAN } from '../../../constants/membership';
+import { createEmitter } from '../../../utils/createEmitter';
 import { MS_PER_DAY } from '../../../utils/dates';
-import { createEmitter } from '../createEmitter';
 
 const PRODUCTS = [
   { productId: WEEKLY_PLAN.productId, displayPrice: '£0.99', price: 0.99 },

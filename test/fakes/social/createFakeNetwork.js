@@ -1,4 +1,4 @@
-import { createEmitter } from '../createEmitter';
+import { createEmitter } from '../../../utils/createEmitter';
 
 export const createFakeNetwork = (initiallyOnline = true) => {
   const { subscribe, emit } = createEmitter();

@@ -1,3 +1,4 @@
+/** `subscribe(listener)` returns the function that unsubscribes it. */
 export const createEmitter = () => {
   const listeners = new Set();
   return {
@@ -6,5 +7,6 @@ export const createEmitter = () => {
       return () => listeners.delete(listener);
     },
     emit: event => [...listeners].forEach(listener => listener(event)),
+    hasListeners: () => listeners.size > 0,
   };
 };
