@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useCompanionState } from '../../hooks/bathroom/useCompanionState';
+import { useTimeOfDay } from '../../hooks/bathroom/useTimeOfDay';
 import { useEquippedItems } from '../../hooks/shop/useEquippedItems';
 import { RoomScene } from '../art/rooms/RoomScene';
 import { WallBoard } from '../social/WallBoard';
@@ -8,11 +9,13 @@ import { WallBoard } from '../social/WallBoard';
 export const BathroomRoom = () => {
   const isFocused = useIsFocused();
   const equippedItems = useEquippedItems();
+  const timeOfDay = useTimeOfDay();
   const { mood, speech, handlePress } = useCompanionState();
 
   return (
     <RoomScene
       {...equippedItems}
+      timeOfDay={timeOfDay}
       mood={mood}
       speech={speech}
       wall={<WallBoard />}

@@ -1,6 +1,4 @@
-import { useSelector } from 'react-redux';
-import { selectNow, selectUtcOffsetMinutes } from '../../store/clockSlice';
-import { toLocalHour } from '../../utils/dates';
+import { useHourlyValue } from './useHourlyValue';
 
 const getGreeting = hour => {
   if (hour < 5) {
@@ -12,7 +10,4 @@ const getGreeting = hour => {
   return hour < 18 ? 'Good afternoon' : 'Good evening';
 };
 
-export const useGreeting = () =>
-  useSelector(state =>
-    getGreeting(toLocalHour(selectNow(state), selectUtcOffsetMinutes(state))),
-  );
+export const useGreeting = () => useHourlyValue(getGreeting);

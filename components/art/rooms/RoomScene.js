@@ -16,13 +16,15 @@ const INITIAL_SIZE = { width: SCENE_WIDTH, height: SCENE_WIDTH };
 
 /**
  * Fills the box that `style` gives, and is drawn at `estimatedSize` until the
- * first layout. `wall` is placed at the upper right.
+ * first layout. `wall` is placed at the upper right. `timeOfDay` is 'day' (the
+ * default), 'twilight' or 'night', and sets the sky of the Classic room.
  */
 export const RoomScene = memo(
   ({
     roomId = 'classic',
     companionId,
     decorationIds = [],
+    timeOfDay,
     mood,
     speech,
     isAnimated = false,
@@ -67,7 +69,11 @@ export const RoomScene = memo(
         onLayout={handleLayout}
       >
         <Canvas {...size} viewBox={viewBox} style={styles.layer}>
-          <Scenery wallTop={wallTop} ceilingY={ceilingY} />
+          <Scenery
+            wallTop={wallTop}
+            ceilingY={ceilingY}
+            timeOfDay={timeOfDay}
+          />
         </Canvas>
         <AnimatedLayer
           animation={animation}

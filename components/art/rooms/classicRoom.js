@@ -15,7 +15,7 @@ import { getWindowScale, ShelfSlot } from './wallSlots';
 
 const TILE_TOP = 248;
 
-const Scenery = memo(({ wallTop }) => {
+const Scenery = memo(({ wallTop, timeOfDay = 'day' }) => {
   const windowScale = getWindowScale(wallTop);
   const sillY = wallTop + 97 * windowScale;
   return (
@@ -27,13 +27,22 @@ const Scenery = memo(({ wallTop }) => {
       <Band y={FLOOR_Y - 9} height={9} fill={palette.greenShade} />
       <CheckeredFloor color="#EBC89A" alternateColor="#DDB07E" />
       <Rug color="#86B592" shade={palette.greenShade} trim={palette.paper} />
-      <Path
-        d={`M22 ${sillY}L${20 + 80 * windowScale} ${wallTop + 30}L270 400H110Z`}
-        fill="#FFFBE3"
-        opacity={0.2}
-      />
+      {timeOfDay === 'day' && (
+        <Path
+          d={`M22 ${sillY}L${20 + 80 * windowScale} ${
+            wallTop + 30
+          }L270 400H110Z`}
+          fill="#FFFBE3"
+          opacity={0.2}
+        />
+      )}
       <Outlined width={2.4}>
-        <ArchedWindow x={22} y={wallTop} scale={windowScale} />
+        <ArchedWindow
+          x={22}
+          y={wallTop}
+          scale={windowScale}
+          timeOfDay={timeOfDay}
+        />
         <ShelfSlot wallTop={wallTop}>
           <TowelShelf x={0} y={0} />
         </ShelfSlot>
