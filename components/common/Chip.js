@@ -10,6 +10,7 @@ export const Chip = ({
   label = title,
   role = 'radio',
   isSelected,
+  disabled,
   onPress,
   style,
 }) => {
@@ -25,6 +26,7 @@ export const Chip = ({
       role={role}
       label={label}
       aria-checked={isSelected}
+      disabled={disabled}
       onPress={handlePress}
       style={[styles.chip, isSelected && styles.selectedChip, style]}
     >

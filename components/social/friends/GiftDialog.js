@@ -13,8 +13,10 @@ import { sendGift } from '../../../store/social/socialThunks';
 import { spacing } from '../../../theme';
 import { formatCount } from '../../../utils/format';
 import { SpotIllustration } from '../../art/SpotIllustration';
+import { Button } from '../../common/Button';
 import { Chip } from '../../common/Chip';
 import { ConfirmDialog } from '../../common/ConfirmDialog';
+import { Dialog } from '../../common/Dialog';
 import { TextField } from '../../common/TextField';
 
 const PRESET_AMOUNTS = [5, 10, 25, MAX_GIFT_ROLLS];
@@ -41,10 +43,11 @@ export const GiftDialog = ({ friend, onClose }) => {
   const isCompact = useIsCompactLayout();
   const spendableRolls = useSelector(selectSpendableRolls);
   const { remainingRolls } = useSelector(selectAllowance);
+  const maxAmount = Math.min(spendableRolls, remainingRolls);
 
   const form = useFieldForm({
     schema: giftAmountSchema,
-    initialValue: String(PRESET_AMOUNTS[0]),
+    initialValue: String(Math.max(1, Math.min(PRESET_AMOUNTS[0], maxAmount))),
     onSubmit: async amount => {
       await dispatch(sendGift({ friend, amount }));
       haptics.playSuccess();
@@ -54,11 +57,23 @@ export const GiftDialog = ({ friend, onClose }) => {
   });
   const { data: amount } = giftAmountSchema.safeParse(form.value);
 
+  const dialogProps = {
+    art: !isCompact && <SpotIllustration name="gift" size={120} />,
+    title: `Send rolls to ${friend.displayName}`,
+    message: describeGiftLimit(spendableRolls, remainingRolls),
+  };
+
+  // A gift that is being saved has already lowered `maxAmount`.
+  if (maxAmount === 0 && !form.isBusy) {
+    return (
+      <Dialog {...dialogProps} onClose={onClose}>
+        <Button title="OK" onPress={onClose} />
+      </Dialog>
+    );
+  }
   return (
     <ConfirmDialog
-      art={!isCompact && <SpotIllustration name="gift" size={120} />}
-      title={`Send rolls to ${friend.displayName}`}
-      message={describeGiftLimit(spendableRolls, remainingRolls)}
+      {...dialogProps}
       confirmTitle={amount ? `Send ${formatCount(amount, 'roll')}` : 'Send'}
       isBusy={form.isBusy}
       onConfirm={form.submit}
@@ -71,6 +86,7 @@ export const GiftDialog = ({ friend, onClose }) => {
             title={String(preset)}
             label={`Gift of ${preset}`}
             isSelected={preset === amount}
+            disabled={preset > maxAmount}
             onPress={() => form.setValue(String(preset))}
             style={styles.preset}
           />

@@ -108,6 +108,7 @@ test('a gift is pending offline, and lowers the balance on reconnect', async () 
 test('a gift above the balance says how many more rolls are needed', async () => {
   await openFriends(null, { balance: 3 });
   await press(SEND_ROLLS);
+  await enterText('Rolls, from 1 to 50', '5');
   await press('Send 5 rolls');
 
   expectText('You need 2 more rolls.');
