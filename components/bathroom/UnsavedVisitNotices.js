@@ -1,4 +1,5 @@
-import { StyleSheet } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useFormatters } from '../../hooks/useFormatters';
 import {
@@ -8,34 +9,76 @@ import {
 } from '../../store/visit/sessionSlice';
 import { colors, spacing } from '../../theme';
 import { toLocalDate } from '../../utils/dates';
+import { formatDuration } from '../../utils/format';
 import { Card } from '../common/Card';
 import { LinkRow } from '../common/LinkRow';
 
+const ICON = 'clipboard-edit-outline';
+
+/** One card for all unsaved visits. Several collapse into a row that lists them. */
 export const UnsavedVisitNotices = () => {
   const dispatch = useDispatch();
   const { formatDay, formatStartTime } = useFormatters();
   const openDraft = useSelector(selectOpenDraft);
-  const drafts = useSelector(selectUnsavedDrafts);
+  const drafts = useSelector(selectUnsavedDrafts)
+    .filter(draft => draft.id !== openDraft?.id)
+    .sort((first, second) => second.startedAt - first.startedAt);
+  const [isExpanded, setIsExpanded] = useState(false);
 
   const describeStart = draft =>
     `${formatDay(
       toLocalDate(draft.startedAt, draft.utcOffsetMinutes),
     )} at ${formatStartTime(draft)}`;
 
-  return drafts
-    .filter(draft => draft.id !== openDraft?.id)
-    .map(draft => (
-      <Card key={draft.id} style={styles.card}>
+  const openVisit = draft => {
+    setIsExpanded(false);
+    dispatch(draftOpened(draft));
+  };
+
+  if (drafts.length === 0) {
+    return null;
+  }
+  const [latestDraft] = drafts;
+  if (drafts.length === 1) {
+    return (
+      <Card style={styles.card}>
         <LinkRow
-          icon="clipboard-edit-outline"
+          icon={ICON}
           title="Visit waiting to be logged"
-          description={describeStart(draft)}
-          onPress={() => dispatch(draftOpened(draft))}
+          description={describeStart(latestDraft)}
+          onPress={() => openVisit(latestDraft)}
         />
       </Card>
-    ));
+    );
+  }
+  return (
+    <Card style={styles.card}>
+      <LinkRow
+        icon={ICON}
+        title={`${drafts.length} visits to log`}
+        trailingIcon={isExpanded ? 'chevron-up' : 'chevron-down'}
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
+      {isExpanded &&
+        drafts.map(draft => (
+          <View key={draft.id} style={styles.draft}>
+            <LinkRow
+              title={describeStart(draft)}
+              value={draft.durationSec > 0 && formatDuration(draft.durationSec)}
+              onPress={() => openVisit(draft)}
+            />
+          </View>
+        ))}
+    </Card>
+  );
 };
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: spacing.xs, backgroundColor: colors.primarySurface },
+  card: {
+    gap: 0,
+    paddingVertical: spacing.xs,
+    backgroundColor: colors.primarySurface,
+  },
+  draft: { borderTopWidth: 1, borderTopColor: colors.primary },
 });
