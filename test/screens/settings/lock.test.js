@@ -95,6 +95,14 @@ test('the cover sets the native property that confines VoiceOver', async () => {
   expect(covers.some(({ props }) => props.accessibilityViewIsModal)).toBe(true);
 });
 
+test('the cover exposes one Unlock button', async () => {
+  await launchWithLock({ outcome: 'cancelled' });
+
+  expect(screen.getAllByRole('button')).toEqual([
+    screen.getByLabelText('Unlock with Face ID'),
+  ]);
+});
+
 test('an open sheet is covered on return, with one prompt, and keeps its form', async () => {
   const platform = await launchWithLock();
   await press('Log without timer');
