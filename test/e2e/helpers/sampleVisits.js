@@ -32,6 +32,10 @@ export const TWENTY_VISITS_TODAY = createVisits(20, index => ({
   urineColour: (index % 8) + 1,
 }));
 
+export const THIRTY_DAILY_VISITS = createVisits(30, index => ({
+  at: toJuneTime(17 - index, 8),
+}));
+
 /** Raises both the lasting change advisory and the dark urine advisory. */
 export const ADVISORY_VISITS = createVisits(72, index => ({
   at: toJuneTime(17 - Math.floor(index / 3), 7 + 3 * (index % 3)),

@@ -2,6 +2,11 @@ import { pressButton } from './app';
 
 export const openSettings = page => pressButton(page, 'Settings');
 
+export const openMembership = async page => {
+  await openSettings(page);
+  await pressButton(page, /^(Become a member|Your membership)$/);
+};
+
 export const toggleSwitch = (page, name) =>
   page.getByRole('switch', { name, exact: true }).click();
 

@@ -18,3 +18,33 @@ export const mockApiResponse = (page, path, response) =>
           })
         : route.fallback(),
   );
+
+/** Makes later calls to `methodNames` of `platform[adapterName]` never settle. */
+export const suspendStandIn = (page, adapterName, methodNames) =>
+  page.evaluate(
+    ([adapter, methods]) => {
+      for (const method of methods) {
+        window.twoply.platform[adapter][method] = () => new Promise(() => {});
+      }
+    },
+    [adapterName, methodNames],
+  );
+
+/** Leaves the app's requests to the local API's `path` unanswered. */
+export const suspendApiRequests = (page, path) =>
+  page.route(
+    url => url.pathname === path,
+    () => {},
+  );
+
+/**
+ * Gives the platform an Android phone's capabilities until the next restart.
+ * `Platform.OS` is unchanged.
+ */
+export const injectAndroidStandIns = page =>
+  page.evaluate(() => {
+    const { platform } = window.twoply;
+    platform.health = null;
+    platform.cloudKit = null;
+    platform.systemSurfaces.hasLiveActivity = false;
+  });

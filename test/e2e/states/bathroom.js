@@ -5,7 +5,11 @@ import {
   setStorageFailing,
 } from '../helpers/app';
 import { storeRolls, storeVisits } from '../helpers/records';
-import { ADVISORY_VISITS, TWENTY_VISITS_TODAY } from '../helpers/sampleVisits';
+import {
+  ADVISORY_VISITS,
+  THIRTY_DAILY_VISITS,
+  TWENTY_VISITS_TODAY,
+} from '../helpers/sampleVisits';
 import { saveVisit, selectStoolType, timeVisit } from '../helpers/visits';
 
 const sitFor = async (page, duration) => {
@@ -14,9 +18,24 @@ const sitFor = async (page, duration) => {
   await page.clock.fastForward(duration);
 };
 
+const postponeVisit = async (page, durationSec) => {
+  await timeVisit(page, durationSec);
+  await pressButton(page, 'Close Log visit');
+  await getButton(page, 'Close Log visit').waitFor({ state: 'hidden' });
+};
+
+const postponeThreeVisits = async page => {
+  for (const durationSec of [222, 45, 754]) {
+    await postponeVisit(page, durationSec);
+    await page.clock.fastForward('40:00');
+  }
+};
+
 export const states = [
   { name: 'empty' },
   { name: 'idle', scenario: 'demo' },
+  { name: 'twilight', time: '2026-06-17T18:30:00+01:00' },
+  { name: 'night', time: '2026-06-17T22:30:00+01:00' },
   { name: 'sitting', scenario: 'demo', steps: page => sitFor(page, '03:42') },
   { name: 'long-sit', steps: page => sitFor(page, '01:12:00') },
   {
@@ -45,9 +64,22 @@ export const states = [
     name: 'notices',
     steps: async page => {
       await storeVisits(page, ADVISORY_VISITS);
-      await timeVisit(page, 60);
-      await pressButton(page, 'Close Log visit');
-      await getButton(page, 'Close Log visit').waitFor({ state: 'hidden' });
+      await postponeVisit(page, 60);
+    },
+  },
+  { name: 'unsaved-visits', steps: postponeThreeVisits },
+  {
+    name: 'unsaved-visits-expanded',
+    steps: async page => {
+      await postponeThreeVisits(page);
+      await pressButton(page, '3 visits to log');
+    },
+  },
+  {
+    name: 'backup-suggestion',
+    steps: async page => {
+      await storeVisits(page, THIRTY_DAILY_VISITS);
+      await page.getByText('Keep your history safe').waitFor();
     },
   },
   {

@@ -1,4 +1,5 @@
 import { getButton, openTab, pressButton, restartApp } from '../helpers/app';
+import { storeRolls } from '../helpers/records';
 import { revealText } from '../helpers/settings';
 import { callStandIn, mockApiResponse } from '../helpers/standIns';
 
@@ -57,8 +58,11 @@ const createState = (name, steps, scenario) => ({
 });
 
 /** A state with many friends and notes, the longest names and emoji. */
-const createCrowdedState = (name, steps) =>
+const createCrowdedState = (name, steps, rollCount = 0) =>
   createState(name, async page => {
+    if (rollCount > 0) {
+      await storeRolls(page, rollCount);
+    }
     await mockApiResponse(page, '/friends', { json: MANY_FRIENDS });
     await mockApiResponse(page, '/notes', { json: MANY_NOTES });
     await restartApp(page);
@@ -70,6 +74,8 @@ const pressFriendButton = async (page, prefix) => {
   await openFriends(page);
   await getButton(page, `${prefix} ${WIDE_NAME}`).first().click();
 };
+
+const openGiftDialog = page => pressFriendButton(page, 'Send rolls to');
 
 export const states = [
   createState('empty', async page => {
@@ -101,7 +107,8 @@ export const states = [
     'friends',
   ),
   createCrowdedState('many', openFriends),
-  createCrowdedState('gift', page => pressFriendButton(page, 'Send rolls to')),
+  createCrowdedState('gift', openGiftDialog, 20),
+  createCrowdedState('gift-no-rolls', openGiftDialog),
   createCrowdedState('block', async page => {
     await pressFriendButton(page, 'Options for');
     await pressButton(page, /^Block /);

@@ -1,11 +1,6 @@
 import { pressButton } from '../helpers/app';
-import { openSettings, revealText } from '../helpers/settings';
+import { openMembership, revealText } from '../helpers/settings';
 import { callStandIn } from '../helpers/standIns';
-
-const openMembership = async page => {
-  await openSettings(page);
-  await pressButton(page, /^(Become a member|Your membership)$/);
-};
 
 const createPurchaseState = (outcome, expectedText) => ({
   name: `purchase-${outcome}`,
