@@ -35,8 +35,8 @@ export const SyncStatus = () => {
         description={
           isSyncing ? 'Syncing…' : describeLastSync(lastSyncedAt, now)
         }
-        disabled={isSyncing}
-        onPress={() => dispatch(runSync())}
+        aria-busy={isSyncing}
+        onPress={isSyncing ? undefined : () => dispatch(runSync())}
       />
       {problemCode && (
         <SyncProblemNotice problem={getSyncProblem(problemCode)} />

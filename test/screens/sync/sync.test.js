@@ -112,6 +112,17 @@ describe('with two linked devices', () => {
     expect(await listAllVisits(first)).toHaveLength(2);
   });
 
+  test('Sync now is busy, not dimmed, during a sync', async () => {
+    await renderApp(first);
+    await press('Settings');
+    first.cloudKit.interceptOnce('fetchChanges', () => new Promise(() => {}));
+
+    await press('Sync now');
+
+    expect(screen.getByLabelText('Sync now')).toBeBusy();
+    expect(screen.getByLabelText('Sync now')).toBeEnabled();
+  });
+
   test('a throttled sync is retried after the delay that iCloud asks for', async () => {
     await logVisit(first);
     first.cloudKit.interceptOnce('saveRecords', () => {
