@@ -1,3 +1,5 @@
+import { restartApp } from './app';
+
 /** Calls `methodName` of the preview's `platform[adapterName]`. */
 export const callStandIn = (page, adapterName, methodName, ...args) =>
   page.evaluate(
@@ -41,10 +43,14 @@ export const suspendApiRequests = (page, path) =>
  * Gives the platform an Android phone's capabilities until the next restart.
  * `Platform.OS` is unchanged.
  */
-export const injectAndroidStandIns = page =>
-  page.evaluate(() => {
+export const injectAndroidStandIns = async page => {
+  // The app reads the lock method at launch.
+  await callStandIn(page, 'appLock', 'setOptions', { method: 'fingerprint' });
+  await restartApp(page);
+  await page.evaluate(() => {
     const { platform } = window.twoply;
     platform.health = null;
     platform.cloudKit = null;
     platform.systemSurfaces.hasLiveActivity = false;
   });
+};
