@@ -9,7 +9,7 @@ import {
 } from '../../store/visit/sessionSlice';
 import { colors, spacing } from '../../theme';
 import { toLocalDate } from '../../utils/dates';
-import { formatDuration } from '../../utils/format';
+import { formatCount, formatDuration } from '../../utils/format';
 import { Card } from '../common/Card';
 import { LinkRow } from '../common/LinkRow';
 
@@ -38,13 +38,14 @@ export const UnsavedVisitNotices = () => {
   if (drafts.length === 0) {
     return null;
   }
+  const title = `${formatCount(drafts.length, 'visit')} to log`;
   const [latestDraft] = drafts;
   if (drafts.length === 1) {
     return (
       <Card style={styles.card}>
         <LinkRow
           icon={ICON}
-          title="Visit waiting to be logged"
+          title={title}
           description={describeStart(latestDraft)}
           onPress={() => openVisit(latestDraft)}
         />
@@ -55,7 +56,7 @@ export const UnsavedVisitNotices = () => {
     <Card style={styles.card}>
       <LinkRow
         icon={ICON}
-        title={`${drafts.length} visits to log`}
+        title={title}
         trailingIcon={isExpanded ? 'chevron-up' : 'chevron-down'}
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}

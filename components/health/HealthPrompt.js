@@ -11,6 +11,7 @@ import {
 import { confirmPrompt, disablePrompts } from '../../store/health/healthThunks';
 import { selectIsLocked } from '../../store/security/lockSlice';
 import { selectOpenDraft } from '../../store/visit/sessionSlice';
+import { spacing } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { DialogPanel } from '../common/DialogPanel';
@@ -51,7 +52,12 @@ const PromptOverlay = ({ visit }) => {
         title={title}
         message="Only the symptom and its time are added. Twoply never reads your Health data."
       >
-        <AppText variant="caption" color="textMuted" align="center">
+        <AppText
+          variant="caption"
+          color="textMuted"
+          align="center"
+          style={styles.visit}
+        >
           {`Type ${visit.bristol} · ${formatDay(
             visit.localDate,
           )}, ${formatStartTime(visit)}`}
@@ -84,3 +90,7 @@ export const HealthPrompt = () => {
     <PromptOverlay key={visit.id} visit={visit} />
   ) : null;
 };
+
+const styles = StyleSheet.create({
+  visit: { marginTop: -spacing.sm, marginBottom: spacing.sm },
+});

@@ -8,6 +8,6 @@ export const PendingDeletionNotice = () =>
     <Notice
       icon="cloud-clock-outline"
       title="Your old iCloud copy isn’t deleted yet"
-      message="It will be when you open Twoply online, signed in to the same iCloud account."
+      message="It will be deleted when you open Twoply online, signed in to the same iCloud account."
     />
   );

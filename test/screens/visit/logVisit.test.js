@@ -223,7 +223,7 @@ test('a dismissed sheet reopens with its note', async () => {
   await enterText('Note', 'After coffee');
 
   await press('Close Log visit');
-  await press('Visit waiting to be logged');
+  await press('1 visit to log');
 
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('After coffee');
 });
@@ -234,7 +234,7 @@ test('an untouched untimed entry is dropped when dismissed', async () => {
 
   await press('Close Log visit');
 
-  expect(screen.queryByText('Visit waiting to be logged')).toBeNull();
+  expect(screen.queryByText('1 visit to log')).toBeNull();
 });
 
 test('several unsaved sessions can wait', async () => {
