@@ -3,6 +3,8 @@
 import { testEveryState } from './helpers/states';
 
 const MAX_PAGE_COUNT = 6;
+// `elementFromPoint` misses a list until its `DoubleTapGuard` has expired.
+const TAP_GUARD_TIMEOUT_MS = 300;
 
 /** Scrolls the topmost vertical list by a page, and returns whether it moved. */
 const scrollToNextPage = () => {
@@ -25,6 +27,7 @@ const scrollToNextPage = () => {
 
 testEveryState(async (page, name, { project }) => {
   await page.mouse.move(0, 0);
+  await page.waitForTimeout(TAP_GUARD_TIMEOUT_MS);
   let pageNumber = 1;
   do {
     const suffix = pageNumber === 1 ? '' : `.${pageNumber}`;
