@@ -6,9 +6,10 @@ import { CREATE_COMMAND_RECEIPTS } from './004_createCommandReceipts';
 import { CREATE_HEALTH_SAMPLES } from './005_createHealthSamples';
 import { CREATE_SYNC_QUEUE } from './006_createSyncQueue';
 import { CREATE_SETTINGS_COPY } from './007_createSettingsCopy';
+import { INDEX_ROLL_TIMES } from './008_indexRollTimes';
 
 // The schema version is the number of applied entries. Never edit a released one.
-const MIGRATIONS = [
+export const MIGRATIONS = [
   CREATE_VISIT_LOG,
   CREATE_SHOP,
   CREATE_STREAKS,
@@ -16,6 +17,7 @@ const MIGRATIONS = [
   CREATE_HEALTH_SAMPLES,
   CREATE_SYNC_QUEUE,
   CREATE_SETTINGS_COPY,
+  INDEX_ROLL_TIMES,
 ];
 
 /** Applies the pending migrations, all or none. */
