@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { startTransition, useCallback, useRef, useState } from 'react';
 import { usePlatform } from '../context/PlatformContext';
 import { getUserMessage, isUserError, logError } from '../utils/errors';
 
@@ -17,7 +17,8 @@ export const useAsyncAction = (action, failureMessage) => {
       return;
     }
     isRunningRef.current = true;
-    setIsBusy(true);
+    // An action that ends within a frame then shows no spinner and causes no render.
+    startTransition(() => setIsBusy(true));
     setError(null);
     try {
       await action(...args);
@@ -29,9 +30,11 @@ export const useAsyncAction = (action, failureMessage) => {
       setError(getUserMessage(caughtError, failureMessage));
     } finally {
       isRunningRef.current = false;
-      setIsBusy(false);
+      startTransition(() => setIsBusy(false));
     }
   };
 
-  return { run, isBusy, error, clearError: () => setError(null) };
+  const clearError = useCallback(() => setError(null), []);
+
+  return { run, isBusy, error, clearError };
 };

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { usePlatform } from '../context/PlatformContext';
 import { useToast } from './useToast';
 
@@ -6,19 +7,21 @@ export const useExternalLinks = () => {
   const { linking } = usePlatform();
   const showToast = useToast();
 
-  const reportFailure = (request, message) =>
-    request.catch(() => showToast({ tone: 'error', message }));
+  return useMemo(() => {
+    const reportFailure = (request, message) =>
+      request.catch(() => showToast({ tone: 'error', message }));
 
-  return {
-    openUrl: (
-      url,
-      failureMessage = `That page didn’t open. Try ${url} in a browser.`,
-    ) => reportFailure(linking.openUrl(url), failureMessage),
-    /** `openPage` defaults to opening this app's page of the system settings. */
-    openSystemSettings: (openPage = linking.openSystemSettings) =>
-      reportFailure(
-        openPage(),
-        'Settings didn’t open. Open it from your home screen.',
-      ),
-  };
+    return {
+      openUrl: (
+        url,
+        failureMessage = `That page didn’t open. Try ${url} in a browser.`,
+      ) => reportFailure(linking.openUrl(url), failureMessage),
+      /** `openPage` defaults to opening this app's page of the system settings. */
+      openSystemSettings: (openPage = linking.openSystemSettings) =>
+        reportFailure(
+          openPage(),
+          'Settings didn’t open. Open it from your home screen.',
+        ),
+    };
+  }, [linking, showToast]);
 };

@@ -6,6 +6,10 @@ import { useToast } from './useToast';
 
 export const useSettings = () => useSelector(selectSettings);
 
+/** Re-renders only when the setting `name` changes. */
+export const useSetting = name =>
+  useSelector(state => selectSettings(state)[name]);
+
 /** Returns `changeSettings(changes)`, which reports a failed write in a toast. */
 export const useChangeSettings = () => {
   const dispatch = useDispatch();

@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
-import { useSettings } from '../hooks/useSettings';
+import { useSetting } from '../hooks/useSettings';
 import { AddPastVisitScreen } from '../screens/AddPastVisitScreen';
 import { DisclaimerScreen } from '../screens/DisclaimerScreen';
 import { EditVisitScreen } from '../screens/EditVisitScreen';
@@ -37,7 +37,7 @@ const NAVIGATION_THEME = {
 export const RootNavigator = () => {
   const navigationRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
-  const { onboardingDone } = useSettings();
+  const onboardingDone = useSetting('onboardingDone');
   useScreenRequests(navigationRef, isReady && onboardingDone);
 
   return (

@@ -17,8 +17,8 @@ export const SettingsScreen = () => (
       <MembershipBanner />
       <RemindersSection />
       <PrivacySection />
-      <HealthSection />
       <Deferred>
+        <HealthSection />
         <DataSection />
         <AppIconSection />
         <IslandSkinSection />

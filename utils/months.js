@@ -6,6 +6,8 @@ export const MONTHS_PER_YEAR = 12;
 
 export const toMonth = localDate => localDate.slice(0, 7);
 
+export const toDayOfMonth = localDate => Number(localDate.slice(8));
+
 /** Accepts a month or a local date. */
 export const toYear = month => Number(month.slice(0, 4));
 

@@ -33,20 +33,20 @@ export const OutlinedLine = ({
   width,
   outlineWidth = OUTLINE_WIDTH,
 }) => (
-  <G>
+  <>
     <Line d={d} color={palette.outline} width={width + 2 * outlineWidth} />
     <Line d={d} color={color} width={width} />
-  </G>
+  </>
 );
 
 /** Draws the fill of `d`, then `shadePath` and `children`, then the outline. */
 export const ShadedShape = ({ d, fill, shadePath, shade, children }) => (
-  <G>
+  <>
     <Path d={d} fill={fill} stroke="none" />
     <Path d={shadePath} fill={shade} stroke="none" />
     {children}
     <Path d={d} fill="none" />
-  </G>
+  </>
 );
 
 export const FloorShadow = ellipseProps => (
@@ -63,10 +63,10 @@ export const Translated = ({ x, y, scale = 1, angle = 0, ...groupProps }) => (
 
 /** Draws its children, and their reflection about x 0. */
 export const Mirrored = ({ children }) => (
-  <G>
+  <>
     {children}
     <G transform="scale(-1 1)">{children}</G>
-  </G>
+  </>
 );
 
 /** Two translucent discs around a light source. */

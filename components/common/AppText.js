@@ -1,4 +1,4 @@
-import { Text } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import { colors, typography } from '../../theme';
 
 /** `variant` is a key of `typography`; `color` is a key of `colors`. */
@@ -12,10 +12,24 @@ export const AppText = ({
   <Text
     maxFontSizeMultiplier={2}
     style={[
-      typography[variant],
-      { color: colors[color], textAlign: align },
+      variantStyles[variant],
+      colorStyles[color],
+      alignStyles[align],
       style,
     ]}
     {...textProps}
   />
 );
+
+const variantStyles = StyleSheet.create({ ...typography });
+
+const colorStyles = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(colors).map(([name, color]) => [name, { color }]),
+  ),
+);
+
+const alignStyles = StyleSheet.create({
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});

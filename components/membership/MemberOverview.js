@@ -1,11 +1,13 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useEquippedItems } from '../../hooks/shop/useEquippedItems';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useDeferredFocus } from '../../hooks/useDeferredFocus';
 import { spacing } from '../../theme';
 import { RoomScene } from '../art/rooms/RoomScene';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
+import { Deferred } from '../common/Deferred';
 import { ScrollContent } from '../common/ScrollContent';
 import { BenefitList } from './BenefitList';
 import { BillingOutcome } from './BillingOutcome';
@@ -15,7 +17,7 @@ import { PlanSwitch } from './PlanSwitch';
 /** What a member sees. `isNewMember` welcomes one who joined on this screen. */
 export const MemberOverview = ({ billing, statusText, isNewMember }) => {
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
+  const isFocused = useDeferredFocus();
   const equippedItems = useEquippedItems();
   const title = isNewMember ? 'Thanks for joining' : 'You’re a member';
   useAnnouncement(isNewMember ? title : null);
@@ -52,8 +54,10 @@ export const MemberOverview = ({ billing, statusText, isNewMember }) => {
       {Platform.OS === 'android' && !isNewMember && (
         <PlanSwitch billing={billing} />
       )}
-      <BenefitList />
-      <MembershipLinks />
+      <Deferred>
+        <BenefitList />
+        <MembershipLinks />
+      </Deferred>
     </ScrollContent>
   );
 };

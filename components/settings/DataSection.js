@@ -1,4 +1,4 @@
-import { useSettings } from '../../hooks/useSettings';
+import { useSetting } from '../../hooks/useSettings';
 import { BackupRows } from '../backup/BackupRows';
 import { PendingDeletionNotice } from '../sync/PendingDeletionNotice';
 import { SyncStatus } from '../sync/SyncStatus';
@@ -6,7 +6,7 @@ import { SyncSwitch } from '../sync/SyncSwitch';
 import { SettingsSection } from './SettingsSection';
 
 export const DataSection = () => {
-  const { syncOn } = useSettings();
+  const syncOn = useSetting('syncOn');
 
   return (
     <SettingsSection

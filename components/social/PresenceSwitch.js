@@ -1,8 +1,8 @@
-import { useChangeSettings, useSettings } from '../../hooks/useSettings';
+import { useChangeSettings, useSetting } from '../../hooks/useSettings';
 import { SwitchRow } from '../common/SwitchRow';
 
 export const PresenceSwitch = () => {
-  const { presenceOn } = useSettings();
+  const presenceOn = useSetting('presenceOn');
   const changeSettings = useChangeSettings();
 
   return (

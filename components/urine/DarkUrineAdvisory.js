@@ -1,5 +1,5 @@
 import { FLUID_LIMIT_NOTE } from '../../constants/urineWording';
-import { useSettings } from '../../hooks/useSettings';
+import { useSetting } from '../../hooks/useSettings';
 import { DismissibleAdvisory } from '../insights/DismissibleAdvisory';
 
 const MESSAGE_WITH_TIPS = `Most readings were 7 or 8. Try drinking more, and see a doctor if it continues. ${FLUID_LIMIT_NOTE}`;
@@ -8,7 +8,7 @@ const NEUTRAL_MESSAGE =
 
 /** Renders nothing unless there is an undismissed run of dark days. */
 export const DarkUrineAdvisory = () => {
-  const { hydrationTipsOn } = useSettings();
+  const hydrationTipsOn = useSetting('hydrationTipsOn');
   return (
     <DismissibleAdvisory
       name="darkUrine"

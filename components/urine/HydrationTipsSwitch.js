@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { FLUID_LIMIT_NOTE } from '../../constants/urineWording';
-import { useSettings } from '../../hooks/useSettings';
+import { useSetting } from '../../hooks/useSettings';
 import { updateSettings } from '../../store/settingsSlice';
 import { logError } from '../../utils/errors';
 import { FieldError } from '../common/FieldError';
@@ -10,7 +10,7 @@ import { SwitchRow } from '../common/SwitchRow';
 /** Reports a failed write inline, because the guide's modal covers toasts. */
 export const HydrationTipsSwitch = ({ icon }) => {
   const dispatch = useDispatch();
-  const { hydrationTipsOn } = useSettings();
+  const hydrationTipsOn = useSetting('hydrationTipsOn');
   const [errorMessage, setErrorMessage] = useState(null);
 
   const saveValue = isOn => {

@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { hasHiddenShade } from '../../constants/urineFlags';
 import { useReadingContext } from '../../hooks/urine/useReadingContext';
-import { useSettings } from '../../hooks/useSettings';
+import { useSetting } from '../../hooks/useSettings';
 import {
   getFlagsForColour,
   toggleUrineFlag,
@@ -34,7 +34,7 @@ export const UrineColourField = ({
   onFlagsChange,
   onBloodSeenChange,
 }) => {
-  const { hydrationTipsOn } = useSettings();
+  const hydrationTipsOn = useSetting('hydrationTipsOn');
   const readingContext = useReadingContext({
     id: visitId,
     startedAt,

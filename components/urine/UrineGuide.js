@@ -7,7 +7,7 @@ import {
   ROUTINE_SIGNS,
   URGENT_SIGNS,
 } from '../../constants/urineWording';
-import { useSettings } from '../../hooks/useSettings';
+import { useSetting } from '../../hooks/useSettings';
 import { spacing } from '../../theme';
 import { Card } from '../common/Card';
 import { Deferred } from '../common/Deferred';
@@ -29,7 +29,7 @@ const GuideSection = ({ title, children }) => (
 );
 
 export const UrineGuide = ({ onClose }) => {
-  const { hydrationTipsOn } = useSettings();
+  const hydrationTipsOn = useSetting('hydrationTipsOn');
   return (
     <FullScreenModal title="Urine colour guide" onClose={onClose}>
       <ScrollContent contentStyle={styles.content}>
@@ -39,12 +39,12 @@ export const UrineGuide = ({ onClose }) => {
             <HydrationTipsSwitch />
           </Card>
         </GuideSection>
-        <GuideSection title="How to read it">
-          <Card>
-            <TipList tips={READING_TIPS} />
-          </Card>
-        </GuideSection>
         <Deferred>
+          <GuideSection title="How to read it">
+            <Card>
+              <TipList tips={READING_TIPS} />
+            </Card>
+          </GuideSection>
           <GuideSection title="What changes the colour">
             <Card style={styles.flags}>
               {URINE_FLAGS.map(flag => (

@@ -1,6 +1,6 @@
 import { hasHiddenShade } from '../../constants/urineFlags';
 import { FLUID_LIMIT_NOTE } from '../../constants/urineWording';
-import { useSettings } from '../../hooks/useSettings';
+import { useSetting } from '../../hooks/useSettings';
 import { useReadingContext } from '../../hooks/urine/useReadingContext';
 import { describeSavedReading } from '../../services/urine/readingText';
 import { AppText } from '../common/AppText';
@@ -14,7 +14,7 @@ import { UrineGuideButton } from './UrineGuideButton';
 /** The saved shade of `visit`, which must have a `urineColour`, followed by its flags' advisories. */
 export const UrineReadingCard = ({ visit }) => {
   const { urineColour: colour, urineFlags: flags } = visit;
-  const { hydrationTipsOn } = useSettings();
+  const hydrationTipsOn = useSetting('hydrationTipsOn');
   const readingContext = useReadingContext(visit);
   const isShadeHidden = hasHiddenShade(flags);
 

@@ -1,6 +1,6 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useSyncExternalStore } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 import { usePlatform } from '../../context/PlatformContext';
+import { useDeferredFocus } from '../useDeferredFocus';
 import { useHasServer, useIsOnline } from './useConnectivity';
 
 /**
@@ -12,16 +12,15 @@ export const useScreenPolling = (poll, intervalMs) => {
   const state = useSyncExternalStore(appState.subscribe, appState.getState);
   const isOnline = useIsOnline();
   const hasServer = useHasServer();
-  const isEnabled = state === 'active' && isOnline && hasServer;
+  const isFocused = useDeferredFocus();
+  const isEnabled = isFocused && state === 'active' && isOnline && hasServer;
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isEnabled) {
-        return;
-      }
-      poll();
-      const timerId = setInterval(poll, intervalMs);
-      return () => clearInterval(timerId);
-    }, [intervalMs, isEnabled, poll]),
-  );
+  useEffect(() => {
+    if (!isEnabled) {
+      return;
+    }
+    poll();
+    const timerId = setInterval(poll, intervalMs);
+    return () => clearInterval(timerId);
+  }, [intervalMs, isEnabled, poll]);
 };

@@ -1,9 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePlatform } from '../../../context/PlatformContext';
 import { useEquippedItems } from '../../../hooks/shop/useEquippedItems';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useDeferredFocus } from '../../../hooks/useDeferredFocus';
 import { useToast } from '../../../hooks/useToast';
 import {
   buildInviteMessage,
@@ -19,11 +19,30 @@ import { NameDialog } from './NameDialog';
 
 const COMPANION_SIZE = 132;
 
+const Companions = () => {
+  const { companionId } = useDeferredValue(useEquippedItems());
+  const isFocused = useDeferredFocus();
+  return (
+    <View style={styles.companions}>
+      <Companion
+        companionId={companionId}
+        size={COMPANION_SIZE}
+        isAnimated={isFocused}
+      />
+      <View style={styles.guest}>
+        <Companion
+          companionId={companionId === 'bunny' ? 'potto' : 'bunny'}
+          size={COMPANION_SIZE}
+          isHappy
+        />
+      </View>
+    </View>
+  );
+};
+
 /** The user's companion and a guest, behind a card with the name and code. */
 export const InviteCard = ({ profile: { displayName, inviteCode } }) => {
   const { clipboard, haptics, share } = usePlatform();
-  const { companionId } = useEquippedItems();
-  const isFocused = useIsFocused();
   const showToast = useToast();
   const [isRenaming, setIsRenaming] = useState(false);
 
@@ -39,20 +58,7 @@ export const InviteCard = ({ profile: { displayName, inviteCode } }) => {
 
   return (
     <View>
-      <View style={styles.companions}>
-        <Companion
-          companionId={companionId}
-          size={COMPANION_SIZE}
-          isAnimated={isFocused}
-        />
-        <View style={styles.guest}>
-          <Companion
-            companionId={companionId === 'bunny' ? 'potto' : 'bunny'}
-            size={COMPANION_SIZE}
-            isHappy
-          />
-        </View>
-      </View>
+      <Companions />
       <View style={styles.card}>
         <AppText variant="caption" color="textOnLightMuted" align="center">
           Your invite code

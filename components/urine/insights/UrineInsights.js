@@ -1,5 +1,5 @@
-import { memo } from 'react';
-import { useSettings } from '../../../hooks/useSettings';
+import { memo, useDeferredValue } from 'react';
+import { useSetting } from '../../../hooks/useSettings';
 import { useToday } from '../../../hooks/useToday';
 import { useGetUrineStatisticsQuery } from '../../../store/urine/urineApi';
 import { QueryContent } from '../../common/QueryContent';
@@ -7,8 +7,11 @@ import { UrineTrendCards } from './UrineTrendCards';
 
 /** Loads and draws the urine trends of the `dayCount` days up to today. */
 export const UrineInsights = memo(({ dayCount, onDayPress }) => {
-  const { hydrationTipsOn } = useSettings();
-  const query = useGetUrineStatisticsQuery({ endDate: useToday(), dayCount });
+  const hydrationTipsOn = useSetting('hydrationTipsOn');
+  // The cards are below the fold, so they render interruptibly.
+  const query = useDeferredValue(
+    useGetUrineStatisticsQuery({ endDate: useToday(), dayCount }),
+  );
   return (
     <QueryContent
       isInline

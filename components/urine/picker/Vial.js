@@ -1,4 +1,4 @@
-import { memo, useEffect, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { colors } from '../../../theme';
@@ -18,8 +18,14 @@ const GLASS_COLOR = '#8A8A8A';
 const useVialAnimation = (isSelected, isMotionReduced) => {
   const [lift] = useState(() => new Animated.Value(isSelected ? 1 : 0));
   const [tilt] = useState(() => new Animated.Value(0));
+  const hasMovedRef = useRef(false);
 
   useEffect(() => {
+    // A vial that has never been selected is already at rest.
+    hasMovedRef.current ||= isSelected;
+    if (!hasMovedRef.current) {
+      return undefined;
+    }
     const liftTarget = isSelected ? 1 : 0;
     if (isMotionReduced) {
       lift.setValue(liftTarget);
