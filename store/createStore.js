@@ -9,6 +9,7 @@ import { appReset } from './events';
 import { FEATURES } from './features';
 import { launchSlice } from './launchSlice';
 import { localApi } from './localApi';
+import { registerRefreshListener } from './refreshRecords';
 import { screenRequestSlice } from './screenRequestSlice';
 import { settingsSlice } from './settingsSlice';
 import { toastSlice } from './toastSlice';
@@ -34,6 +35,7 @@ export const createStore = platform => {
     extra: platform,
     onError: error => logError('A store listener', error),
   });
+  registerRefreshListener(listenerMiddleware.startListening);
   FEATURES.forEach(feature =>
     feature.registerListeners?.(listenerMiddleware.startListening),
   );

@@ -1,7 +1,7 @@
 import { hasReachedSuggestionCount } from '../../services/backup/backupStatus';
-import { defineRecordsQuery, localApi } from '../localApi';
+import { createQueryHook, defineRecordsQuery, localApi } from '../localApi';
 
-const backupApi = localApi.injectEndpoints({
+const { endpoints } = localApi.injectEndpoints({
   endpoints: builder => ({
     hasReachedSuggestionCount: defineRecordsQuery(
       builder,
@@ -10,4 +10,6 @@ const backupApi = localApi.injectEndpoints({
   }),
 });
 
-export const { useHasReachedSuggestionCountQuery } = backupApi;
+export const useHasReachedSuggestionCountQuery = createQueryHook(
+  endpoints.hasReachedSuggestionCount,
+);

@@ -2,13 +2,18 @@ import {
   loadHistoryMonth,
   loadMonthlyCounts,
 } from '../../services/history/historyQueries';
-import { defineRecordsQuery, localApi } from '../localApi';
+import { createQueryHook, defineRecordsQuery, localApi } from '../localApi';
 
-const historyApi = localApi.injectEndpoints({
+const { endpoints } = localApi.injectEndpoints({
   endpoints: builder => ({
     getHistoryMonth: defineRecordsQuery(builder, loadHistoryMonth),
     getMonthlyCounts: defineRecordsQuery(builder, loadMonthlyCounts),
   }),
 });
 
-export const { useGetHistoryMonthQuery, useGetMonthlyCountsQuery } = historyApi;
+export const useGetHistoryMonthQuery = createQueryHook(
+  endpoints.getHistoryMonth,
+);
+export const useGetMonthlyCountsQuery = createQueryHook(
+  endpoints.getMonthlyCounts,
+);

@@ -7,19 +7,18 @@ import {
   loadPatterns,
   loadStreaks,
 } from '../../services/insights/insightsQueries';
-import { defineRecordsQuery, localApi, RECORDS_TAG } from '../localApi';
+import {
+  createQueryHook,
+  defineRecordsQuery,
+  localApi,
+  RECORDS_TAG,
+} from '../localApi';
 
 const getAdvisoryTags = (result, error, { name }) => [
   { type: RECORDS_TAG, id: `${name}Advisory` },
 ];
 
-export const {
-  useGetDailyCountsQuery,
-  useGetStreaksQuery,
-  useGetPatternsQuery,
-  useGetAdvisoryQuery,
-  useDismissAdvisoryMutation,
-} = localApi.injectEndpoints({
+const { endpoints } = localApi.injectEndpoints({
   endpoints: builder => ({
     getDailyCounts: defineRecordsQuery(builder, loadDailyCounts),
     getStreaks: defineRecordsQuery(builder, loadStreaks),
@@ -34,3 +33,9 @@ export const {
     }),
   }),
 });
+
+export const useGetDailyCountsQuery = createQueryHook(endpoints.getDailyCounts);
+export const useGetStreaksQuery = createQueryHook(endpoints.getStreaks);
+export const useGetPatternsQuery = createQueryHook(endpoints.getPatterns);
+export const useGetAdvisoryQuery = createQueryHook(endpoints.getAdvisory);
+export const useDismissAdvisoryMutation = endpoints.dismissAdvisory.useMutation;

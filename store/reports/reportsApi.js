@@ -1,8 +1,12 @@
 import { loadReportSummary } from '../../services/reports/reportQueries';
-import { defineRecordsQuery, localApi } from '../localApi';
+import { createQueryHook, defineRecordsQuery, localApi } from '../localApi';
 
-export const { useGetReportSummaryQuery } = localApi.injectEndpoints({
+const { endpoints } = localApi.injectEndpoints({
   endpoints: builder => ({
     getReportSummary: defineRecordsQuery(builder, loadReportSummary),
   }),
 });
+
+export const useGetReportSummaryQuery = createQueryHook(
+  endpoints.getReportSummary,
+);

@@ -81,4 +81,5 @@ export const {
 export const selectRunningSession = state => state.session.running;
 export const selectUnsavedDrafts = state => state.session.unsavedDrafts;
 export const selectOpenDraft = state => state.session.openDraft;
+export const selectIsDraftOpen = state => state.session.openDraft !== null;
 export const selectLastSave = state => state.session.lastSave;

@@ -3,18 +3,23 @@ import {
   loadFormDefaults,
   loadVisit,
 } from '../../services/visit/visitQueries';
-import { defineRecordsQuery, localApi } from '../localApi';
+import {
+  createQueryHook,
+  defineRecordsQuery,
+  localApi,
+  TODAY_TAG,
+} from '../localApi';
 
-export const visitApi = localApi.injectEndpoints({
+const { endpoints } = localApi.injectEndpoints({
   endpoints: builder => ({
     getVisit: defineRecordsQuery(builder, loadVisit),
-    getDaySummary: defineRecordsQuery(builder, loadDaySummary),
+    getDaySummary: defineRecordsQuery(builder, loadDaySummary, TODAY_TAG),
     getFormDefaults: defineRecordsQuery(builder, loadFormDefaults),
   }),
 });
 
-export const {
-  useGetVisitQuery,
-  useGetDaySummaryQuery,
-  useGetFormDefaultsQuery,
-} = visitApi;
+export const useGetVisitQuery = createQueryHook(endpoints.getVisit);
+export const useGetDaySummaryQuery = createQueryHook(endpoints.getDaySummary);
+export const useGetFormDefaultsQuery = createQueryHook(
+  endpoints.getFormDefaults,
+);
