@@ -1,20 +1,16 @@
-import { createContext, useCallback, useMemo, useState } from 'react';
+import { createContext, useCallback, useState } from 'react';
 
 /** Covers the longest iOS dismissal transition. */
 const DISMISSAL_DURATION_MS = 500;
 
-/**
- * `isModalOpen` is true while any modal is presented or being dismissed.
- * `registerModal()` counts one modal and returns the function that releases it.
- */
-export const OpenModalContext = createContext({
-  isModalOpen: false,
-  registerModal: () => undefined,
-});
+/** True while any modal is presented or being dismissed. */
+export const IsModalOpenContext = createContext(false);
+
+/** `registerModal()` counts one modal and returns the function that releases it. */
+export const RegisterModalContext = createContext(() => undefined);
 
 export const OpenModalProvider = ({ children }) => {
   const [modalCount, setModalCount] = useState(0);
-  const isModalOpen = modalCount > 0;
 
   const registerModal = useCallback(() => {
     setModalCount(count => count + 1);
@@ -25,10 +21,10 @@ export const OpenModalProvider = ({ children }) => {
       );
     };
   }, []);
-  const value = useMemo(
-    () => ({ isModalOpen, registerModal }),
-    [isModalOpen, registerModal],
-  );
 
-  return <OpenModalContext value={value}>{children}</OpenModalContext>;
+  return (
+    <RegisterModalContext value={registerModal}>
+      <IsModalOpenContext value={modalCount > 0}>{children}</IsModalOpenContext>
+    </RegisterModalContext>
+  );
 };

@@ -1,3 +1,4 @@
+import { memo, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { BathroomRoom } from '../components/bathroom/BathroomRoom';
@@ -14,8 +15,7 @@ import { useGreeting } from '../hooks/bathroom/useGreeting';
 import { selectRunningSession } from '../store/visit/sessionSlice';
 import { spacing } from '../theme';
 
-export const BathroomScreen = () => {
-  const session = useSelector(selectRunningSession);
+const BathroomContent = memo(({ session }) => {
   const greeting = useGreeting();
 
   return (
@@ -35,6 +35,13 @@ export const BathroomScreen = () => {
       </View>
     </TabScreen>
   );
+});
+
+export const BathroomScreen = () => {
+  const session = useSelector(selectRunningSession);
+  const deferredSession = useDeferredValue(session);
+  // After Finish, the Log Visit sheet renders before the screen that it covers.
+  return <BathroomContent session={session ?? deferredSession} />;
 };
 
 const styles = StyleSheet.create({

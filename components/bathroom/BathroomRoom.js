@@ -1,16 +1,25 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
 import { useCompanionState } from '../../hooks/bathroom/useCompanionState';
 import { useTimeOfDay } from '../../hooks/bathroom/useTimeOfDay';
 import { useEquippedItems } from '../../hooks/shop/useEquippedItems';
+import { useDeferredFocus } from '../../hooks/useDeferredFocus';
+import { selectIsDraftOpen } from '../../store/visit/sessionSlice';
 import { RoomScene } from '../art/rooms/RoomScene';
 import { WallBoard } from '../social/WallBoard';
 
+const WALL = <WallBoard />;
+
 export const BathroomRoom = () => {
-  const isFocused = useIsFocused();
-  const equippedItems = useEquippedItems();
+  const isFocused = useDeferredFocus();
   const timeOfDay = useTimeOfDay();
-  const { mood, speech, handlePress } = useCompanionState();
+  // Redrawing the room never delays the Shop, the timer or the Log Visit sheet.
+  const equippedItems = useDeferredValue(useEquippedItems());
+  const isCovered = useDeferredValue(useSelector(selectIsDraftOpen));
+  const companion = useCompanionState();
+  const mood = useDeferredValue(companion.mood);
+  const speech = useDeferredValue(companion.speech);
 
   return (
     <RoomScene
@@ -18,9 +27,9 @@ export const BathroomRoom = () => {
       timeOfDay={timeOfDay}
       mood={mood}
       speech={speech}
-      wall={<WallBoard />}
-      isAnimated={isFocused}
-      onCompanionPress={handlePress}
+      wall={WALL}
+      isAnimated={isFocused && !isCovered}
+      onCompanionPress={companion.handlePress}
       style={styles.scene}
     />
   );

@@ -2,13 +2,29 @@ import { useContext, useEffect, useImperativeHandle, useRef } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import RBSheet from 'react-native-raw-bottom-sheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { OpenModalContext } from '../../context/OpenModalContext';
+import { IsModalOpenContext } from '../../context/OpenModalContext';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { colors, radii, spacing } from '../../theme';
 import { DoubleTapGuard } from './DoubleTapGuard';
 import { ModalRoot } from './ModalRoot';
 
 const ANIMATION_DURATION_MS = 200;
+
+/** Opens `sheetRef` once. As a component, it keeps other modals from re-rendering the sheet. */
+const SheetOpener = ({ sheetRef }) => {
+  const isModalOpen = useContext(IsModalOpenContext);
+  const hasOpenedRef = useRef(false);
+
+  // iOS silently drops a modal that is presented while another one is open.
+  useEffect(() => {
+    if (!isModalOpen && !hasOpenedRef.current) {
+      hasOpenedRef.current = true;
+      sheetRef.current.open();
+    }
+  }, [isModalOpen, sheetRef]);
+
+  return null;
+};
 
 /**
  * A sheet that opens once it is mounted and no other modal is open. `onClose` is
@@ -17,8 +33,6 @@ const ANIMATION_DURATION_MS = 200;
  */
 export const BottomSheet = ({ ref, label, onClose, children }) => {
   const sheetRef = useRef(null);
-  const hasOpenedRef = useRef(false);
-  const { isModalOpen } = useContext(OpenModalContext);
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
@@ -28,45 +42,41 @@ export const BottomSheet = ({ ref, label, onClose, children }) => {
   useEffect(() => {
     onCloseRef.current = onClose;
   });
-  // iOS silently drops a modal that is presented while another one is open.
-  useEffect(() => {
-    if (!isModalOpen && !hasOpenedRef.current) {
-      hasOpenedRef.current = true;
-      sheetRef.current.open();
-    }
-  }, [isModalOpen]);
   useImperativeHandle(ref, () => ({ close: () => sheetRef.current?.close() }));
 
   return (
-    <RBSheet
-      ref={sheetRef}
-      draggable
-      closeOnPressBack
-      height={height}
-      openDuration={isMotionReduced ? 0 : ANIMATION_DURATION_MS}
-      // Never 0: a nested dialog must be gone before iOS dismisses the sheet.
-      closeDuration={ANIMATION_DURATION_MS}
-      onClose={() => onCloseRef.current()}
-      customAvoidingViewProps={{ behavior: 'padding' }}
-      customModalProps={{
-        'aria-label': label,
-        statusBarTranslucent: true,
-        navigationBarTranslucent: true,
-      }}
-      customStyles={{
-        wrapper: [styles.wrapper, { paddingTop: insets.top + spacing.md }],
-        container: styles.container,
-        draggableIcon: styles.handle,
-      }}
-    >
-      <ModalRoot>
-        <DoubleTapGuard
-          style={[styles.content, { paddingBottom: insets.bottom }]}
-        >
-          {children}
-        </DoubleTapGuard>
-      </ModalRoot>
-    </RBSheet>
+    <>
+      <SheetOpener sheetRef={sheetRef} />
+      <RBSheet
+        ref={sheetRef}
+        draggable
+        closeOnPressBack
+        height={height}
+        openDuration={isMotionReduced ? 0 : ANIMATION_DURATION_MS}
+        // Never 0: a nested dialog must be gone before iOS dismisses the sheet.
+        closeDuration={ANIMATION_DURATION_MS}
+        onClose={() => onCloseRef.current()}
+        customAvoidingViewProps={{ behavior: 'padding' }}
+        customModalProps={{
+          'aria-label': label,
+          statusBarTranslucent: true,
+          navigationBarTranslucent: true,
+        }}
+        customStyles={{
+          wrapper: [styles.wrapper, { paddingTop: insets.top + spacing.md }],
+          container: styles.container,
+          draggableIcon: styles.handle,
+        }}
+      >
+        <ModalRoot>
+          <DoubleTapGuard
+            style={[styles.content, { paddingBottom: insets.bottom }]}
+          >
+            {children}
+          </DoubleTapGuard>
+        </ModalRoot>
+      </RBSheet>
+    </>
   );
 };
 

@@ -1,7 +1,7 @@
 import { useContext, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { OpenModalContext } from '../../context/OpenModalContext';
+import { RegisterModalContext } from '../../context/OpenModalContext';
 import { LockCover } from '../security/LockCover';
 
 /**
@@ -9,7 +9,7 @@ import { LockCover } from '../security/LockCover';
  * it needs its own gesture root and lock cover.
  */
 export const ModalRoot = ({ children }) => {
-  const { registerModal } = useContext(OpenModalContext);
+  const registerModal = useContext(RegisterModalContext);
   useEffect(registerModal, [registerModal]);
 
   return (

@@ -30,10 +30,6 @@ const DraftSheet = memo(({ draft, defaults }) => {
     },
   );
   const [isTimingOpen, setIsTimingOpen] = useState(draft.needsReview);
-  const { errors } = form.formState;
-  if (!isTimingOpen && (errors.startedAt || errors.durationSec)) {
-    setIsTimingOpen(true);
-  }
 
   return (
     <BottomSheet ref={sheetRef} label="Log visit" onClose={handleClose}>
@@ -50,6 +46,7 @@ const DraftSheet = memo(({ draft, defaults }) => {
         isTimingVisible={isTimingOpen}
         saveTitle={award > 0 ? `Save · +${award} rolls` : 'Save'}
         onSave={save}
+        onTimingError={() => setIsTimingOpen(true)}
         header={
           draft.needsReview && (
             <Notice

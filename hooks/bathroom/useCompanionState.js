@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { usePlatform } from '../../context/PlatformContext';
 import { getCompanionState } from '../../services/visit/companionState';
@@ -27,6 +27,11 @@ export const useCompanionState = () => {
     lastSave ? lastSave.visit.createdAt + REACTION_DURATION_MS : 0,
   );
 
+  const handlePress = useCallback(() => {
+    haptics.playSelection();
+    setTapCount(count => count + 1);
+  }, [haptics]);
+
   return {
     ...getCompanionState({
       isSitting: session !== null,
@@ -35,9 +40,6 @@ export const useCompanionState = () => {
       tapCount,
       settings,
     }),
-    handlePress: () => {
-      haptics.playSelection();
-      setTapCount(tapCount + 1);
-    },
+    handlePress,
   };
 };

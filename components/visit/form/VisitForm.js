@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { Controller, FormProvider, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -6,16 +6,14 @@ import {
   includesUrine,
   VISIT_KINDS,
 } from '../../../constants/visit';
-import { usePlatform } from '../../../context/PlatformContext';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useErrorScroll } from '../../../hooks/visit/useErrorScroll';
 import { spacing } from '../../../theme';
-import { Button } from '../../common/Button';
-import { FieldError } from '../../common/FieldError';
+import { Deferred } from '../../common/Deferred';
 import { ScrollContent } from '../../common/ScrollContent';
 import { SegmentedControl } from '../../common/SegmentedControl';
 import { BristolField } from './BristolField';
 import { NoteFields } from './NoteFields';
+import { SaveBar } from './SaveBar';
 import { SymptomFields } from './SymptomFields';
 import { TimingFields } from './TimingFields';
 import { UrineFields } from './UrineFields';
@@ -28,9 +26,6 @@ const FIELD_ORDER = [
   'urineColour',
   ...NOTE_FIELDS,
 ];
-
-const SAVE_FAILURE_MESSAGE =
-  'This visit couldn’t be saved. Your entries are still here. Check that your phone has free space, then try again.';
 
 const renderBristolField = ({ field, fieldState }) => (
   <BristolField
@@ -54,33 +49,27 @@ export const VisitForm = ({
   header,
   footer,
   onSave,
+  onTimingError,
 }) => {
-  const { haptics } = usePlatform();
   const kind = useWatch({ control: form.control, name: 'kind' });
   const { scrollRef, contentRef, registerSection, scrollToError } =
     useErrorScroll(FIELD_ORDER);
 
   // The timing fields open at the top, which can be scrolled out of view.
+  const wasTimingVisibleRef = useRef(isTimingVisible);
   useEffect(() => {
-    if (isTimingVisible) {
+    if (isTimingVisible && !wasTimingVisibleRef.current) {
       scrollRef.current?.scrollTo({ y: 0 });
     }
+    wasTimingVisibleRef.current = isTimingVisible;
   }, [isTimingVisible, scrollRef]);
 
-  const saveFields = async fields => {
-    await onSave(fields);
-    haptics.playSuccess();
-  };
-
-  const reportErrors = errors => {
-    haptics.playError();
+  const showErrors = errors => {
+    if (TIMING_FIELDS.some(name => errors[name])) {
+      onTimingError?.();
+    }
     scrollToError(errors);
   };
-
-  const submit = useAsyncAction(
-    () => form.handleSubmit(saveFields, reportErrors)(),
-    SAVE_FAILURE_MESSAGE,
-  );
 
   return (
     <FormProvider {...form}>
@@ -104,27 +93,27 @@ export const VisitForm = ({
               form.setValue('kind', value, { shouldDirty: true })
             }
           />
-          {includesStool(kind) && (
-            <View ref={registerSection(['bristol'])}>
-              <Controller name="bristol" render={renderBristolField} />
+          {/* The fields mount while the sheet or screen slides in. */}
+          <Deferred>
+            {includesStool(kind) && (
+              <View ref={registerSection(['bristol'])}>
+                <Controller name="bristol" render={renderBristolField} />
+              </View>
+            )}
+            {includesUrine(kind) && (
+              <View ref={registerSection(['urineColour'])}>
+                <UrineFields visitId={visitId} />
+              </View>
+            )}
+            <SymptomFields />
+            <View ref={registerSection(NOTE_FIELDS)} style={styles.noteSection}>
+              <NoteFields scrollingApps={scrollingApps} />
             </View>
-          )}
-          {includesUrine(kind) && (
-            <View ref={registerSection(['urineColour'])}>
-              <UrineFields visitId={visitId} />
-            </View>
-          )}
-          <SymptomFields />
-          <View ref={registerSection(NOTE_FIELDS)} style={styles.noteSection}>
-            <NoteFields scrollingApps={scrollingApps} />
-          </View>
-          {footer}
+            {footer}
+          </Deferred>
         </View>
       </ScrollContent>
-      <View style={styles.saveBar}>
-        <FieldError message={submit.error} />
-        <Button title={saveTitle} onPress={submit.run} />
-      </View>
+      <SaveBar title={saveTitle} onSave={onSave} onInvalid={showErrors} />
     </FormProvider>
   );
 };
@@ -133,10 +122,4 @@ const styles = StyleSheet.create({
   scrollContent: { paddingTop: spacing.md },
   sections: { gap: spacing.lg },
   noteSection: { marginTop: -spacing.sm },
-  saveBar: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.screen,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.md,
-  },
 });
