@@ -1,11 +1,12 @@
 import { useCallback, useDeferredValue, useState } from 'react';
-
-import { Deferred } from '../components/common/Deferred';
+import { DeferredUntilFocus } from '../components/common/DeferredUntilFocus';
 import { ScrollContent } from '../components/common/ScrollContent';
 import { SegmentedControl } from '../components/common/SegmentedControl';
 import { DailyVisitsCard } from '../components/insights/DailyVisitsCard';
+import { InsightsFailureBoundary } from '../components/insights/InsightsFailureBoundary';
 import { LastingChangeAdvisory } from '../components/insights/LastingChangeAdvisory';
 import { LockedChartCard } from '../components/insights/LockedChartCard';
+import { MemberDataPreloader } from '../components/insights/MemberDataPreloader';
 import { PatternCards } from '../components/insights/PatternCards';
 import { ReportsLink } from '../components/insights/ReportsLink';
 import { StreakCard } from '../components/insights/StreakCard';
@@ -21,9 +22,10 @@ import { useToday } from '../hooks/useToday';
 import { getTrailingRange } from '../utils/dates';
 
 const FREE_DAY_COUNT = 7;
+const MEMBER_DAY_COUNT = 30;
 const PERIOD_OPTIONS = [
   { value: FREE_DAY_COUNT, label: '7 days' },
-  { value: 30, label: '30 days' },
+  { value: MEMBER_DAY_COUNT, label: '30 days' },
 ];
 
 export const InsightsScreen = ({ navigation }) => {
@@ -47,34 +49,44 @@ export const InsightsScreen = ({ navigation }) => {
   return (
     <TabScreen title="Insights" subtitle={`Last ${dayCount} days`}>
       <ScrollContent>
-        <LastingChangeAdvisory />
-        <DarkUrineAdvisory />
-        <ReportsLink
-          isLocked={!isMember}
-          onPress={() => navigation.navigate('Reports')}
-        />
-        <SegmentedControl
-          label="Period"
-          options={PERIOD_OPTIONS}
-          value={dayCount}
-          onChange={setDayCount}
-        />
-        {isMember || dayCount === FREE_DAY_COUNT ? (
-          <DailyVisitsCard range={getTrailingRange(today, dayCount)} />
-        ) : (
-          renderLockedChart(LOCKED_MONTH_CHART)
-        )}
-        <StreakCard />
-        <Deferred>
-          {isMember ? (
-            <>
-              <PatternCards range={getTrailingRange(today, deferredDayCount)} />
-              <UrineInsights dayCount={deferredDayCount} onDayPress={openDay} />
-            </>
+        <InsightsFailureBoundary
+          range={getTrailingRange(today, FREE_DAY_COUNT)}
+        >
+          <LastingChangeAdvisory />
+          <DarkUrineAdvisory />
+          <ReportsLink
+            isLocked={!isMember}
+            onPress={() => navigation.navigate('Reports')}
+          />
+          <SegmentedControl
+            label="Period"
+            options={PERIOD_OPTIONS}
+            value={dayCount}
+            onChange={setDayCount}
+          />
+          {isMember || dayCount === FREE_DAY_COUNT ? (
+            <DailyVisitsCard range={getTrailingRange(today, dayCount)} />
           ) : (
-            LOCKED_PATTERN_CHARTS.map(renderLockedChart)
+            renderLockedChart(LOCKED_MONTH_CHART)
           )}
-        </Deferred>
+          <StreakCard />
+          <DeferredUntilFocus>
+            {isMember ? (
+              <>
+                <PatternCards
+                  range={getTrailingRange(today, deferredDayCount)}
+                />
+                <UrineInsights
+                  dayCount={deferredDayCount}
+                  onDayPress={openDay}
+                />
+                <MemberDataPreloader dayCount={MEMBER_DAY_COUNT} />
+              </>
+            ) : (
+              LOCKED_PATTERN_CHARTS.map(renderLockedChart)
+            )}
+          </DeferredUntilFocus>
+        </InsightsFailureBoundary>
       </ScrollContent>
     </TabScreen>
   );

@@ -1,15 +1,12 @@
-import { getUserMessage } from '../../utils/errors';
-import { SpotIllustration } from '../art/SpotIllustration';
-import { Button } from './Button';
+import { StyleSheet } from 'react-native';
+import { Card } from './Card';
 import { LoadingState } from './LoadingState';
-import { Notice } from './Notice';
-import { StateMessage } from './StateMessage';
-import { TextButton } from './TextButton';
+import { QueryError } from './QueryError';
 
 /**
  * Renders the loading or error state of an RTK Query result, or else calls
  * `children(data)`. The previous data stays on screen while new data loads.
- * With `isInline`, an error takes the space of one card instead of the screen.
+ * With `isInline`, loading and an error take the space of one card.
  */
 export const QueryContent = ({
   query,
@@ -17,26 +14,29 @@ export const QueryContent = ({
   isInline = false,
   children,
 }) => {
-  if (!query.isError) {
-    return query.data === undefined ? <LoadingState /> : children(query.data);
+  if (query.isError) {
+    return (
+      <QueryError
+        title={errorTitle}
+        error={query.error}
+        isInline={isInline}
+        onRetry={() => query.refetch()}
+      />
+    );
   }
-
-  const message = getUserMessage(
-    query.error,
-    'Your records haven’t been changed. Try again in a moment.',
-  );
-  const retryProps = { title: 'Try again', onPress: () => query.refetch() };
+  if (query.data !== undefined) {
+    return children(query.data);
+  }
   return isInline ? (
-    <Notice tone="warning" title={errorTitle} message={message}>
-      <TextButton {...retryProps} />
-    </Notice>
+    <Card
+      accessible
+      role="progressbar"
+      aria-label="Loading"
+      style={styles.placeholder}
+    />
   ) : (
-    <StateMessage
-      art={<SpotIllustration name="error" />}
-      title={errorTitle}
-      message={message}
-    >
-      <Button {...retryProps} />
-    </StateMessage>
+    <LoadingState />
   );
 };
+
+const styles = StyleSheet.create({ placeholder: { height: 200 } });

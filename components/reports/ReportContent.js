@@ -7,6 +7,7 @@ import {
 } from '../../services/reports/reportPeriod';
 import { useGetReportSummaryQuery } from '../../store/reports/reportsApi';
 import { SpotIllustration } from '../art/SpotIllustration';
+import { Deferred } from '../common/Deferred';
 import { QueryContent } from '../common/QueryContent';
 import { ScrollContent } from '../common/ScrollContent';
 import { StateMessage } from '../common/StateMessage';
@@ -39,12 +40,14 @@ export const ReportContent = ({ captureElement }) => {
           ) : (
             <>
               <CardSection summary={summary} captureElement={captureElement} />
-              {/* The key cancels a running export when the period changes. */}
-              <PdfSection
-                key={summary.period}
-                summary={summary}
-                captureElement={captureElement}
-              />
+              <Deferred>
+                {/* The key cancels a running export when the period changes. */}
+                <PdfSection
+                  key={summary.period}
+                  summary={summary}
+                  captureElement={captureElement}
+                />
+              </Deferred>
             </>
           )
         }

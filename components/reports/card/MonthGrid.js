@@ -1,7 +1,8 @@
+import { Fragment } from 'react';
 import { G, Rect } from 'react-native-svg';
 import { listCalendarWeeks } from '../../../services/history/calendar';
 import { formatLocalDate } from '../../../utils/format';
-import { toMonth } from '../../../utils/months';
+import { toDayOfMonth, toMonth } from '../../../utils/months';
 import { CARD_COLORS, createDayStyler, GRID_FRAME } from './cardStyle';
 import { CardText } from './CardText';
 
@@ -19,7 +20,7 @@ export const MonthGrid = ({ summary, firstWeekday }) => {
     const { fill, textColor, opacity } = getDayStyle(localDate);
     const y = GRID_FRAME.y + HEADER_HEIGHT + row * (height + GAP);
     return (
-      <G key={localDate}>
+      <Fragment key={localDate}>
         <Rect
           x={getX(column)}
           y={y}
@@ -36,9 +37,9 @@ export const MonthGrid = ({ summary, firstWeekday }) => {
           fill={textColor}
           textAnchor="middle"
         >
-          {formatLocalDate(localDate, 'd')}
+          {String(toDayOfMonth(localDate))}
         </CardText>
-      </G>
+      </Fragment>
     );
   };
 

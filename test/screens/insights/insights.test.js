@@ -174,3 +174,31 @@ describe('the lasting-change advisory', () => {
     expect(screen.queryByText(TITLE)).toBeNull();
   });
 });
+
+describe('when storage is unreadable', () => {
+  silenceWarnings();
+
+  const openFailedInsights = async () => {
+    const platform = await createTestPlatform();
+    await seedVisits(platform, VISITS);
+    await renderApp(platform);
+    platform.database.failWhen(() => true);
+    await press('Insights');
+    return platform;
+  };
+
+  test('one error replaces the cards', async () => {
+    await openFailedInsights();
+
+    expect(screen.getAllByText(/couldn’t be loaded/)).toHaveLength(1);
+  });
+
+  test('a retry loads every card', async () => {
+    const { database } = await openFailedInsights();
+    database.stopFailing();
+
+    await press('Try again');
+
+    expectTexts(['Visits per day', 'Streak']);
+  });
+});
