@@ -2,9 +2,8 @@ import { useCallback } from 'react';
 import { QueryContent } from '../components/common/QueryContent';
 import { ScrollContent } from '../components/common/ScrollContent';
 import { EmptyHistory } from '../components/history/EmptyHistory';
-import { MonthCalendar } from '../components/history/MonthCalendar';
+import { MonthPager } from '../components/history/MonthPager';
 import { MonthToolbar } from '../components/history/MonthToolbar';
-import { VisitList } from '../components/history/VisitList';
 import { TabScreen } from '../components/layout/TabScreen';
 import { useHistorySelection } from '../hooks/history/useHistorySelection';
 import { useToday } from '../hooks/useToday';
@@ -13,18 +12,10 @@ import { formatVisitCount } from '../services/history/historyText';
 import { useGetHistoryMonthQuery } from '../store/history/historyApi';
 import { formatMonth } from '../utils/months';
 
-// Without the status fields, the start of a refetch causes no render.
-const selectFromResult = ({ data, currentData, error, isError }) => ({
-  data,
-  currentData,
-  error,
-  isError,
-});
-
 export const HistoryScreen = ({ navigation }) => {
   const today = useToday();
   const { month, selectedDate, toggleDay, showMonth } = useHistorySelection();
-  const query = useGetHistoryMonthQuery(month, { selectFromResult });
+  const query = useGetHistoryMonthQuery(month);
 
   const addVisit = () =>
     navigation.navigate('AddPastVisit', {
@@ -69,22 +60,13 @@ export const HistoryScreen = ({ navigation }) => {
         onShowMonth={showMonth}
         onAddVisit={addVisit}
       />
-      <VisitList
-        query={query}
+      <MonthPager
         month={month}
+        maxMonth={maxMonth}
         selectedDate={selectedDate}
-        calendar={
-          <MonthCalendar
-            month={month}
-            maxMonth={maxMonth}
-            days={days}
-            selectedDate={selectedDate}
-            onToggleDay={toggleDay}
-            onShowMonth={showMonth}
-          />
-        }
-        onOpenVisit={openVisit}
+        onToggleDay={toggleDay}
         onShowMonth={showMonth}
+        onOpenVisit={openVisit}
       />
     </TabScreen>
   );

@@ -1,6 +1,7 @@
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/common/AppText';
+import { PreloadedPages } from '../components/common/PreloadedPages';
 import { ScrollContent } from '../components/common/ScrollContent';
 import { SegmentedControl } from '../components/common/SegmentedControl';
 import { TabScreen } from '../components/layout/TabScreen';
@@ -17,6 +18,7 @@ const TYPE_OPTIONS = [
   { value: 'room', label: 'Rooms' },
   { value: 'decoration', label: 'Decorations' },
 ];
+const ITEM_TYPES = TYPE_OPTIONS.map(option => option.value);
 
 export const ShopScreen = () => {
   const shop = useShop();
@@ -24,12 +26,16 @@ export const ShopScreen = () => {
   const isCompact = useIsCompactLayout();
   const isMotionReduced = useReducedMotion();
 
-  const handleSelect = itemId => {
-    shop.selectItem(itemId);
-    if (isCompact) {
-      scrollRef.current?.scrollTo({ y: 0, animated: !isMotionReduced });
-    }
-  };
+  const { selectItem } = shop;
+  const handleSelect = useCallback(
+    itemId => {
+      selectItem(itemId);
+      if (isCompact) {
+        scrollRef.current?.scrollTo({ y: 0, animated: !isMotionReduced });
+      }
+    },
+    [isCompact, isMotionReduced, selectItem],
+  );
 
   const preview = (
     <ItemPreview
@@ -45,7 +51,7 @@ export const ShopScreen = () => {
   return (
     <TabScreen
       title="Shop"
-      subtitle={`${shop.ownedCount} of ${shop.itemCount} collected`}
+      subtitle={`${shop.ownedCount} of ${shop.items.length} collected`}
     >
       {!isCompact && <View style={styles.pinnedPreview}>{preview}</View>}
       <ScrollContent
@@ -60,10 +66,17 @@ export const ShopScreen = () => {
           value={shop.type}
           onChange={shop.selectType}
         />
-        <ItemGrid
-          items={shop.items}
-          selectedId={shop.selectedItem.id}
-          onSelect={handleSelect}
+        <PreloadedPages
+          activeKey={shop.type}
+          pageKeys={ITEM_TYPES}
+          renderPage={type => (
+            <ItemGrid
+              items={shop.items.filter(item => item.type === type)}
+              isActive={type === shop.type}
+              selectedId={shop.selectedItem.id}
+              onSelect={handleSelect}
+            />
+          )}
         />
         <AppText variant="caption" color="textMuted" align="center">
           {`Each visit you log earns ${ROLLS_PER_VISIT} rolls, for up to ${MAX_AWARDS_PER_DAY} visits a day.`}

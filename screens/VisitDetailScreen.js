@@ -10,28 +10,19 @@ export const VisitDetailScreen = ({ navigation, route }) => {
   const { visitId } = route.params;
   const { query, visit, deletion } = useVisitDetail(visitId);
 
-  if (!visit || query.isError) {
-    return (
-      <StackScreen title="Visit">
-        <ScrollContent>
-          <QueryContent
-            query={query}
-            errorTitle="This visit couldn’t be loaded"
-          >
-            {() => <MissingVisit />}
-          </QueryContent>
-        </ScrollContent>
-      </StackScreen>
-    );
-  }
-
   return (
     <StackScreen title="Visit">
-      <VisitDetails visit={visit} />
-      <VisitActions
-        deletion={deletion}
-        onEdit={() => navigation.navigate('EditVisit', { visitId })}
-      />
+      <ScrollContent>
+        <QueryContent query={query} errorTitle="This visit couldn’t be loaded">
+          {() => (visit ? <VisitDetails visit={visit} /> : <MissingVisit />)}
+        </QueryContent>
+      </ScrollContent>
+      {visit && !query.isError && (
+        <VisitActions
+          deletion={deletion}
+          onEdit={() => navigation.navigate('EditVisit', { visitId })}
+        />
+      )}
     </StackScreen>
   );
 };

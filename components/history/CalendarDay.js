@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getDayLabel } from '../../services/history/historyText';
 import { colors, COMPACT_FONT_SCALE, radii } from '../../theme';
+import { toDayOfMonth } from '../../utils/months';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
 import { UrineDrop } from '../urine/UrineDrop';
@@ -29,7 +30,7 @@ export const CalendarDay = memo(
             color={isToday ? 'textOnLight' : numberColor}
             maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           >
-            {Number(localDate.slice(8))}
+            {toDayOfMonth(localDate)}
           </AppText>
         </View>
         {day && (

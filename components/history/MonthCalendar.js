@@ -13,7 +13,7 @@ import {
   spacing,
 } from '../../theme';
 import { formatLocalDate } from '../../utils/format';
-import { addMonths, toMonth } from '../../utils/months';
+import { toMonth } from '../../utils/months';
 import { AppText } from '../common/AppText';
 import { CalendarDay } from './CalendarDay';
 import { CalendarLegend } from './CalendarLegend';
@@ -26,15 +26,13 @@ export const MonthCalendar = ({
   maxMonth,
   days,
   selectedDate,
+  translateX,
   onToggleDay,
   onShowMonth,
 }) => {
   const today = useToday();
   const weeks = listCalendarWeeks(month, useSelector(selectFirstWeekday));
-  const { gesture, translateX } = useMonthSwipe({
-    hasNextMonth: month < maxMonth,
-    onStep: step => onShowMonth(addMonths(month, step)),
-  });
+  const gesture = useMonthSwipe({ month, maxMonth, translateX, onShowMonth });
   // On a narrow phone the margins shrink so that each day stays 44 pt wide.
   const marginHorizontal = Math.min(
     spacing.screen,

@@ -1,6 +1,5 @@
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
-import { ScrollContent } from '../common/ScrollContent';
 import { SectionHeading } from '../common/SectionHeading';
 import { UrineReadingCard } from '../urine/UrineReadingCard';
 import { BloodAdvisory } from '../visit/BloodAdvisory';
@@ -8,7 +7,7 @@ import { StoolCard } from './StoolCard';
 import { VisitFacts } from './VisitFacts';
 
 export const VisitDetails = ({ visit }) => (
-  <ScrollContent>
+  <>
     <VisitFacts visit={visit} />
     {visit.bloodSeen && <BloodAdvisory />}
     {visit.bristol && <StoolCard type={visit.bristol} />}
@@ -21,5 +20,5 @@ export const VisitDetails = ({ visit }) => (
         </AppText>
       </Card>
     ) : null}
-  </ScrollContent>
+  </>
 );

@@ -1,4 +1,4 @@
-import { useCallback, useMemo } from 'react';
+import { useCallback, useDeferredValue, useMemo } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { useListScroll } from '../../hooks/history/useListScroll';
 import { spacing } from '../../theme';
@@ -11,28 +11,42 @@ import { VisitRow } from './VisitRow';
 /** Headings and rows in the first render, whatever the month's visit count. */
 const INITIAL_ITEM_COUNT = 8;
 
-const createSections = (days = [], selectedDate) =>
+/** The rows of a selected day that fit under the calendar. */
+const VISIBLE_ROW_COUNT = 4;
+
+const createSections = (days = [], selectedDate, maxRowCount) =>
   days
     .filter(day => !selectedDate || day.localDate === selectedDate)
-    .map(day => ({ key: day.localDate, data: day.visits }));
+    .map(day => ({
+      key: day.localDate,
+      data: day.visits.slice(0, maxRowCount),
+      visitCount: day.visits.length,
+    }));
 
 /** The visits of `month` or of `selectedDate`, under `calendar`. `query` is the month's query result. */
 export const VisitList = ({
   query,
   month,
+  isActive,
   selectedDate,
   calendar,
   onOpenVisit,
   onShowMonth,
 }) => {
   const { listRef, onListLayout, onCalendarLayout } = useListScroll(
-    month,
+    isActive,
     selectedDate,
   );
-  const days = query.isError ? undefined : query.currentData?.days;
+  const days = query.isError ? undefined : query.data?.days;
+  // The other rows of a newly selected day follow in an interruptible render.
+  const deferredDate = useDeferredValue(selectedDate);
+  const maxRowCount =
+    selectedDate && selectedDate !== deferredDate
+      ? VISIBLE_ROW_COUNT
+      : Infinity;
   const sections = useMemo(
-    () => createSections(days, selectedDate),
-    [days, selectedDate],
+    () => createSections(days, selectedDate, maxRowCount),
+    [days, maxRowCount, selectedDate],
   );
   const renderItem = useCallback(
     ({ item }) => <VisitRow visit={item} onPress={onOpenVisit} />,
@@ -67,7 +81,7 @@ export const VisitList = ({
       sections={sections}
       renderItem={renderItem}
       renderSectionHeader={({ section }) =>
-        renderHeading(section.key, section.data.length)
+        renderHeading(section.key, section.visitCount)
       }
       ListHeaderComponent={
         <View onLayout={onCalendarLayout} style={styles.calendar}>
@@ -86,7 +100,7 @@ export const VisitList = ({
       stickySectionHeadersEnabled
       initialNumToRender={INITIAL_ITEM_COUNT}
       maxToRenderPerBatch={INITIAL_ITEM_COUNT}
-      windowSize={5}
+      windowSize={isActive ? 3 : 1}
       onLayout={onListLayout}
       contentContainerStyle={styles.content}
     />

@@ -22,12 +22,15 @@ const getOwnership = ({ isEquipped, isOwned, isLocked }) => {
     : null;
 };
 
-const CardContent = memo(({ item }) => {
+const CardContent = ({ item }) => {
   const ownership = getOwnership(item);
   return (
     <>
-      <ItemArt itemId={item.id} type={item.type} />
-      {item.memberOnly && <MemberBadge style={styles.badge} />}
+      <View>
+        {' '}
+        <ItemArt itemId={item.id} type={item.type} />
+        {item.memberOnly && <MemberBadge style={styles.badge} />}
+      </View>
       <View style={styles.details}>
         <AppText variant="label" maxFontSizeMultiplier={1.5}>
           {item.name}
@@ -49,9 +52,10 @@ const CardContent = memo(({ item }) => {
       </View>
     </>
   );
-});
+};
 
-export const ItemCard = ({ item, isSelected, onPress }) => {
+/** Takes the item's fields as props, so that it re-renders only when its own status changes. */
+export const ItemCard = memo(({ isSelected, onSelect, ...item }) => {
   const labelParts = [
     item.name,
     getOwnership(item)?.text ?? formatCount(item.priceRolls, 'roll'),
@@ -59,19 +63,22 @@ export const ItemCard = ({ item, isSelected, onPress }) => {
   ];
 
   return (
-    <Touchable
-      role="radio"
-      label={labelParts.filter(Boolean).join(', ')}
-      aria-checked={isSelected}
-      onPress={onPress}
-      style={[styles.card, isSelected && styles.selectedCard]}
-    >
-      <CardContent item={item} />
-    </Touchable>
+    <View style={styles.cell}>
+      <Touchable
+        role="radio"
+        label={labelParts.filter(Boolean).join(', ')}
+        aria-checked={isSelected}
+        onPress={() => onSelect(item.id)}
+        style={[styles.card, isSelected && styles.selectedCard]}
+      >
+        <CardContent item={item} />
+      </Touchable>
+    </View>
   );
-};
+});
 
 const styles = StyleSheet.create({
+  cell: { flexDirection: 'row', width: '50%', padding: spacing.md / 2 },
   card: {
     flex: 1,
     padding: spacing.xs,
@@ -84,7 +91,7 @@ const styles = StyleSheet.create({
     borderColor: colors.link,
     backgroundColor: colors.primarySurface,
   },
-  badge: { position: 'absolute', top: spacing.sm, left: spacing.sm },
+  badge: { position: 'absolute', bottom: spacing.xs, left: spacing.xs },
   details: { gap: 2, padding: spacing.sm, paddingBottom: spacing.xs },
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

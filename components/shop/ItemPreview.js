@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useContentWidth } from '../../hooks/useContentWidth';
+import { useDeferredFocus } from '../../hooks/useDeferredFocus';
 import { colors, radii, spacing } from '../../theme';
 import { formatCount, formatInteger } from '../../utils/format';
 import { RoomScene } from '../art/rooms/RoomScene';
@@ -45,7 +45,7 @@ export const ItemPreview = ({
   isJustBought,
   onAction,
 }) => {
-  const isFocused = useIsFocused();
+  const isFocused = useDeferredFocus();
   const width = useContentWidth();
   const { fontScale } = useWindowDimensions();
   return (

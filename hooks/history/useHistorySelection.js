@@ -61,15 +61,21 @@ export const useHistorySelection = () => {
     [],
   );
 
-  return {
-    month: selection.month ?? toMonth(today),
-    selectedDate: selection.selectedDate,
-    toggleDay,
-    showMonth: month =>
+  const currentMonth = toMonth(today);
+  const showMonth = useCallback(
+    month =>
       setSelection(
-        month === toMonth(today)
+        month === currentMonth
           ? DEFAULT_SELECTION
           : { month, selectedDate: null },
       ),
+    [currentMonth],
+  );
+
+  return {
+    month: selection.month ?? currentMonth,
+    selectedDate: selection.selectedDate,
+    toggleDay,
+    showMonth,
   };
 };

@@ -13,10 +13,10 @@ const createLayoutHandler = setHeight => event => {
 };
 
 /**
- * Scrolls to the calendar when `month` changes. On a screen that the calendar
- * fills, selecting a day scrolls just far enough to show its first visit.
+ * Scrolls back to the calendar when the list stops being active. On a screen that the
+ * calendar fills, selecting a day scrolls just far enough to show its first visit.
  */
-export const useListScroll = (month, selectedDate) => {
+export const useListScroll = (isActive, selectedDate) => {
   const isMotionReduced = useReducedMotion();
   const listRef = useRef(null);
   const [listHeight, setListHeight] = useState(Infinity);
@@ -28,8 +28,8 @@ export const useListScroll = (month, selectedDate) => {
   useEffect(() => {
     listRef.current
       ?.getScrollResponder()
-      ?.scrollTo({ y: offset, animated: !isMotionReduced });
-  }, [isMotionReduced, month, offset, selectedDate]);
+      ?.scrollTo({ y: offset, animated: isActive && !isMotionReduced });
+  }, [isActive, isMotionReduced, offset, selectedDate]);
 
   return {
     listRef,

@@ -1,5 +1,5 @@
-import { useState } from 'react';
 import { Animated } from 'react-native';
+import { addMonths } from '../../utils/months';
 import { useHorizontalPan } from '../useHorizontalPan';
 import { useReducedMotion } from '../useReducedMotion';
 
@@ -9,14 +9,13 @@ const VELOCITY_PROJECTION_SEC = 0.1;
 const ENTRY_OFFSET = 120;
 const BLOCKED_DRAG_RATIO = 0.2;
 
-/** Returns the calendar's pan gesture and offset. A swipe calls `onStep(-1)` or `onStep(1)`. */
-export const useMonthSwipe = ({ hasNextMonth, onStep }) => {
+/** Returns the pan gesture of the calendar of `month`. It moves `translateX`, and a swipe calls `onShowMonth`. */
+export const useMonthSwipe = ({ month, maxMonth, translateX, onShowMonth }) => {
   const isMotionReduced = useReducedMotion();
-  const [translateX] = useState(() => new Animated.Value(0));
-  const isBlocked = distance => distance < 0 && !hasNextMonth;
+  const isBlocked = distance => distance < 0 && month >= maxMonth;
 
-  const gesture = useHorizontalPan({
-    testID: 'month-swipe',
+  return useHorizontalPan({
+    testID: `month-swipe-${month}`,
     onUpdate: ({ translationX }) => {
       if (!isMotionReduced) {
         translateX.setValue(
@@ -33,7 +32,7 @@ export const useMonthSwipe = ({ hasNextMonth, onStep }) => {
       ) {
         const step = -Math.sign(distance);
         translateX.setValue(isMotionReduced ? 0 : step * ENTRY_OFFSET);
-        onStep(step);
+        onShowMonth(addMonths(month, step));
       }
       Animated.spring(translateX, {
         toValue: 0,
@@ -42,6 +41,4 @@ export const useMonthSwipe = ({ hasNextMonth, onStep }) => {
       }).start();
     },
   });
-
-  return { gesture, translateX };
 };

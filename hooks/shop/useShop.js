@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { usePlatform } from '../../context/PlatformContext';
 import { previewItem } from '../../services/shop/equippedItems';
@@ -55,15 +55,25 @@ export const useShop = () => {
     haptics.playSuccess();
   }, 'That couldn’t be saved. Try again.');
 
-  const changeSelection = itemId => {
-    setSelectedId(itemId);
-    setLastChange(null);
-    clearError();
-  };
+  const changeSelection = useCallback(
+    itemId => {
+      setSelectedId(itemId);
+      setLastChange(null);
+      clearError();
+    },
+    [clearError],
+  );
+  const selectItem = useCallback(
+    itemId => {
+      haptics.playSelection();
+      changeSelection(itemId);
+    },
+    [changeSelection, haptics],
+  );
 
   return {
     type,
-    items,
+    items: allItems,
     selectedItem,
     action,
     error,
@@ -73,12 +83,8 @@ export const useShop = () => {
         ? equippedItems
         : previewItem(equippedItems, selectedItem),
     ownedCount: allItems.filter(item => item.isOwned).length,
-    itemCount: allItems.length,
     runAction: run,
-    selectItem: itemId => {
-      haptics.playSelection();
-      changeSelection(itemId);
-    },
+    selectItem,
     selectType: nextType => {
       setType(nextType);
       changeSelection(null);

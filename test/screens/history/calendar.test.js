@@ -14,9 +14,9 @@ const TWO_DAYS = [
   { at: '2026-06-16T09:00:00Z' },
 ];
 
-const swipe = async (translationX, finalState = State.END) => {
+const swipe = async (month, translationX, finalState = State.END) => {
   act(() =>
-    fireGestureHandler(getByGestureTestId('month-swipe'), [
+    fireGestureHandler(getByGestureTestId(`month-swipe-${month}`), [
       { state: State.BEGAN },
       { state: State.ACTIVE, translationX },
       { state: finalState, translationX, velocityX: 0 },
@@ -27,9 +27,9 @@ const swipe = async (translationX, finalState = State.END) => {
 
 test('swiping changes the month in both directions', async () => {
   await openHistory(TWO_DAYS);
-  await swipe(120);
+  await swipe('2026-06', 120);
   expect(screen.getByText('No visits in May 2026')).toBeOnTheScreen();
-  await swipe(-120);
+  await swipe('2026-05', -120);
   expect(queryMonthTitle('June 2026')).toBeOnTheScreen();
 });
 
@@ -41,7 +41,7 @@ test.each([
   'a %s swipe stays on the current month',
   async (_, translationX, finalState) => {
     await openHistory(TWO_DAYS);
-    await swipe(translationX, finalState);
+    await swipe('2026-06', translationX, finalState);
     expect(queryMonthTitle('June 2026')).toBeOnTheScreen();
   },
 );

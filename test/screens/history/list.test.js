@@ -119,10 +119,12 @@ describe('when storage fails', () => {
 
   test('a month shows an error, and a retry loads it', async () => {
     const { database } = await openHistory([
-      { at: '2026-05-04T10:00:00Z' },
+      { at: '2026-04-04T10:00:00Z' },
       {},
     ]);
     database.failWhen(() => true);
+    // The adjacent month was preloaded before the failure.
+    await press('Previous month');
     await press('Previous month');
     expect(screen.getByText('This month couldn’t be loaded')).toBeOnTheScreen();
     expect(queryRows()).toHaveLength(0);
