@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { IconButton } from '../components/common/IconButton';
 import { StackScreen } from '../components/layout/StackScreen';
 import { ToiletList } from '../components/toilets/ToiletList';
@@ -20,10 +20,14 @@ export const ToiletsNearbyScreen = () => {
   const openDirections = useOpenDirections();
   const [selectedId, setSelectedId] = useState(null);
 
-  const showOnMap = ({ id, lat, lon }) => {
-    setSelectedId(id);
-    map.setTargetRegion({ ...map.region, lat, lon });
-  };
+  const { region, setTargetRegion } = map;
+  const showOnMap = useCallback(
+    ({ id, lat, lon }) => {
+      setSelectedId(id);
+      setTargetRegion({ ...region, lat, lon });
+    },
+    [region, setTargetRegion],
+  );
 
   return (
     <StackScreen

@@ -9,7 +9,7 @@ import { LocationNotice } from './LocationNotice';
 import { ToiletListHeader } from './ToiletListHeader';
 import { ToiletRow } from './ToiletRow';
 
-const INITIAL_ROW_COUNT = 5;
+const INITIAL_ROW_COUNT = 4;
 
 const FAILURE_TITLES = {
   offline: 'Offline',

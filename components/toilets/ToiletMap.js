@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { usePlatform } from '../../context/PlatformContext';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
@@ -13,6 +13,7 @@ import {
 } from './createMarkers';
 
 const WINDOW_HEIGHT_FRACTION = 0.36;
+const NO_TOILETS = [];
 
 /** `map` comes from `useMapRegion`. The selected toilet is never clustered. */
 export const ToiletMap = ({
@@ -27,10 +28,14 @@ export const ToiletMap = ({
   const { width, height } = useWindowDimensions();
   const isReducedMotion = useReducedMotion();
   const selectedToilet = toilets.find(toilet => toilet.id === selectedId);
+  // The list shows a result first, and its pins follow.
+  const pinnedToilets = useDeferredValue(toilets, NO_TOILETS);
   const clusterIndex = useMemo(
     () =>
-      createClusterIndex(toilets.filter(toilet => toilet.id !== selectedId)),
-    [selectedId, toilets],
+      createClusterIndex(
+        pinnedToilets.filter(toilet => toilet.id !== selectedId),
+      ),
+    [pinnedToilets, selectedId],
   );
 
   const markers = [

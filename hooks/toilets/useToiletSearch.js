@@ -7,6 +7,7 @@ import {
   searchAroundUser,
   searchToilets,
 } from '../../store/toilets/toiletsThunks';
+import { useIsAfterFirstRender } from '../useIsAfterFirstRender';
 
 /** Searches on mount, on return from Settings and on reconnect. */
 export const useToiletSearch = () => {
@@ -21,9 +22,17 @@ export const useToiletSearch = () => {
   useLayoutEffect(() => {
     const controller = new AbortController();
     signalRef.current = controller.signal;
-    dispatch(openToilets(controller.signal));
+    dispatch(openToilets());
     return () => controller.abort();
   }, [dispatch]);
+
+  // The cached result is drawn before the search starts.
+  const isAfterFirstRender = useIsAfterFirstRender();
+  useEffect(() => {
+    if (isAfterFirstRender) {
+      dispatch(searchAroundUser({ signal: signalRef.current }));
+    }
+  }, [dispatch, isAfterFirstRender]);
 
   useEffect(() => {
     if (!hasLocationFailed) {

@@ -67,12 +67,11 @@ export const searchAroundUser =
     }
   };
 
-/** Shows the cached result at once, then searches around the user. */
+/** Forgets the previous position and search, and shows the cached result. */
 export const openToilets =
-  signal =>
+  () =>
   (dispatch, _, { keyValueStore }) => {
     dispatch(
       toiletsOpened(accessCache(() => toiletCacheRecord.read(keyValueStore))),
     );
-    return dispatch(searchAroundUser({ signal }));
   };

@@ -4,6 +4,7 @@ import { appReset } from '../../../store/events';
 import { selectToilets } from '../../../store/toilets/toiletsSlice';
 import {
   openToilets,
+  searchAroundUser,
   searchToilets,
 } from '../../../store/toilets/toiletsThunks';
 import { TOKYO_STATION } from '../../fakes/toilets/createFakeLocation';
@@ -75,7 +76,7 @@ test('a response that arrives after a reset is not stored', async () => {
 
 test('a late position does not replace a search of the map', async () => {
   delayPosition();
-  store.dispatch(openToilets(controller.signal));
+  store.dispatch(searchAroundUser({ signal: controller.signal }));
   await searchAround(OSAKA);
 
   await jest.advanceTimersByTimeAsync(DELAY_MS);
@@ -85,7 +86,7 @@ test('a late position does not replace a search of the map', async () => {
 
 test('a position that arrives after the screen closes is not sent', async () => {
   delayPosition();
-  store.dispatch(openToilets(controller.signal));
+  store.dispatch(searchAroundUser({ signal: controller.signal }));
   controller.abort();
 
   await jest.advanceTimersByTimeAsync(DELAY_MS);
@@ -114,7 +115,8 @@ test('a storage failure does not block a search', async () => {
     setString: throwError,
   });
 
-  await store.dispatch(openToilets(controller.signal));
+  store.dispatch(openToilets());
+  await store.dispatch(searchAroundUser({ signal: controller.signal }));
 
   expect(getShownIds()).toEqual(['tokyo']);
   warn.mockRestore();
