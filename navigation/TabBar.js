@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { AppText } from '../components/common/AppText';
 import { Icon } from '../components/common/Icon';
@@ -8,8 +9,10 @@ import { colors, fonts, spacing } from '../theme';
 const BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
-export const TabBar = ({ state, descriptors, navigation, insets }) => {
-  const selectTab = route => {
+const TabButton = memo(({ route, icon, isSelected, navigation }) => {
+  const color = isSelected ? 'textPrimary' : 'textOnPrimary';
+
+  const selectTab = () => {
     navigation.emit({
       type: 'tabPress',
       target: route.key,
@@ -19,44 +22,48 @@ export const TabBar = ({ state, descriptors, navigation, insets }) => {
   };
 
   return (
-    <View
-      accessibilityRole={BAR_ROLE}
-      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    <Touchable
+      role={TAB_ROLE}
+      label={route.name}
+      aria-selected={isSelected}
+      onPress={selectTab}
+      style={styles.tab}
     >
-      {state.routes.map((route, index) => {
-        const isSelected = index === state.index;
-        const { icon, selectedIcon } = descriptors[route.key].options;
-        const color = isSelected ? 'textPrimary' : 'textOnPrimary';
-        return (
-          <Touchable
-            key={route.key}
-            role={TAB_ROLE}
-            label={route.name}
-            aria-selected={isSelected}
-            onPress={() => selectTab(route)}
-            style={styles.tab}
-          >
-            {isSelected && <View style={styles.indicator} />}
-            <Icon
-              name={isSelected ? selectedIcon : icon}
-              size={25}
-              color={color}
-            />
-            <AppText
-              variant="micro"
-              color={color}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.1}
-              style={[styles.label, isSelected && styles.selectedLabel]}
-            >
-              {route.name}
-            </AppText>
-          </Touchable>
-        );
-      })}
-    </View>
+      {isSelected && <View style={styles.indicator} />}
+      <Icon
+        name={isSelected ? icon : `${icon}-outline`}
+        size={25}
+        color={color}
+      />
+      <AppText
+        variant="micro"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.1}
+        style={[styles.label, isSelected && styles.selectedLabel]}
+      >
+        {route.name}
+      </AppText>
+    </Touchable>
   );
-};
+});
+
+export const TabBar = ({ state, descriptors, navigation, insets }) => (
+  <View
+    accessibilityRole={BAR_ROLE}
+    style={[styles.bar, { paddingBottom: insets.bottom }]}
+  >
+    {state.routes.map((route, index) => (
+      <TabButton
+        key={route.key}
+        route={route}
+        icon={descriptors[route.key].options.icon}
+        isSelected={index === state.index}
+        navigation={navigation}
+      />
+    ))}
+  </View>
+);
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', backgroundColor: colors.primary },

@@ -5,40 +5,34 @@ import { HistoryScreen } from '../screens/HistoryScreen';
 import { InsightsScreen } from '../screens/InsightsScreen';
 import { ShopScreen } from '../screens/ShopScreen';
 import { TabBar } from './TabBar';
+import { usePreloadedTabCount } from './usePreloadedTabCount';
 
 const Tab = createBottomTabNavigator();
 
+/** Each `icon` also has an `-outline` variant, for the unselected tab. */
+const TABS = [
+  { name: 'Bathroom', component: BathroomScreen, icon: 'paper-roll' },
+  { name: 'History', component: HistoryScreen, icon: 'calendar-month' },
+  { name: 'Insights', component: InsightsScreen, icon: 'chart-box' },
+  { name: 'Shop', component: ShopScreen, icon: 'shopping' },
+  { name: 'Friends', component: FriendsScreen, icon: 'account-heart' },
+];
+
 const renderTabBar = props => <TabBar {...props} />;
 
-export const TabNavigator = () => (
-  <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-    <Tab.Screen
-      name="Bathroom"
-      component={BathroomScreen}
-      options={{ icon: 'paper-roll-outline', selectedIcon: 'paper-roll' }}
-    />
-    <Tab.Screen
-      name="History"
-      component={HistoryScreen}
-      options={{
-        icon: 'calendar-month-outline',
-        selectedIcon: 'calendar-month',
-      }}
-    />
-    <Tab.Screen
-      name="Insights"
-      component={InsightsScreen}
-      options={{ icon: 'chart-box-outline', selectedIcon: 'chart-box' }}
-    />
-    <Tab.Screen
-      name="Shop"
-      component={ShopScreen}
-      options={{ icon: 'shopping-outline', selectedIcon: 'shopping' }}
-    />
-    <Tab.Screen
-      name="Friends"
-      component={FriendsScreen}
-      options={{ icon: 'account-heart-outline', selectedIcon: 'account-heart' }}
-    />
-  </Tab.Navigator>
-);
+export const TabNavigator = () => {
+  const preloadedCount = usePreloadedTabCount(TABS.length);
+
+  return (
+    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      {TABS.map(({ name, component, icon }, index) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{ icon, lazy: index >= preloadedCount }}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+};

@@ -50,6 +50,11 @@ body,
   -webkit-font-smoothing: antialiased;
 }
 
+/* As on a phone, only fields and `selectable` text can be selected. */
+body {
+  user-select: none;
+}
+
 #root {
   display: flex;
   flex-direction: column;
@@ -93,4 +98,28 @@ body,
   color: #ccc;
   font: 15px/22px DMSans-Regular, sans-serif;
   text-align: center;
+}
+
+/*
+ * A phone keeps the layout of a covered screen or an inactive tab, and does not
+ * draw it. React Navigation's browser build discards the first and paints the second.
+ */
+[aria-hidden='true'][style*='display: none'],
+[style*='z-index: -1'] > [aria-hidden='true'] {
+  display: flex !important;
+  content-visibility: hidden;
+}
+
+/* A tab is laid out as it mounts, and a switch does not restyle its contents. */
+[style*='z-index: -1'] > [aria-hidden='true'],
+[style*='z-index: 0'] > * {
+  animation: lay-out-tab 1s;
+  pointer-events: auto !important;
+}
+
+@keyframes lay-out-tab {
+  from,
+  to {
+    content-visibility: visible;
+  }
 }

@@ -57,7 +57,9 @@ test('Acceptance check 5: a past visit is listed and earns no rolls', async ({
   await selectOption(page, /^Colour 3,/);
   await saveVisit(page);
 
-  await expect(page.getByLabel(/16 June.*1 visit/)).toBeVisible();
+  await expect(
+    page.getByRole('radio', { name: /16 June.*1 visit/ }),
+  ).toBeVisible();
   await expect(getVisitRows(page)).toHaveAccessibleName(/^Visit at 21:30/);
   await expectBalance(page, 0);
 });

@@ -26,9 +26,10 @@ export const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
 export const expectBalance = (page, rollCount) =>
   expect(
-    page
-      .getByLabel(`${rollCount.toLocaleString('en-GB')} rolls`, { exact: true })
-      .first(),
+    page.getByRole('img', {
+      name: `${rollCount.toLocaleString('en-GB')} rolls`,
+      exact: true,
+    }),
   ).toBeVisible();
 
 /** `operation` is 'read' or 'write'. */

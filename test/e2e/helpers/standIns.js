@@ -54,3 +54,25 @@ export const injectAndroidStandIns = async page => {
     platform.systemSurfaces.hasLiveActivity = false;
   });
 };
+
+/**
+ * Restarts the app with database queries that fail, or with `isSuspended` never
+ * settle, from its first screen on. The tabs are preloaded later than that.
+ */
+export const restartWithQueryFault = async (
+  page,
+  { isSuspended = false } = {},
+) => {
+  await page.addInitScript(shouldSuspend => {
+    new MutationObserver((_, observer) => {
+      if (document.querySelector('[role=tab]')) {
+        observer.disconnect();
+        window.twoply.platform.database.query = () =>
+          shouldSuspend
+            ? new Promise(() => {})
+            : Promise.reject(new Error('Simulated query failure'));
+      }
+    }).observe(document, { childList: true, subtree: true });
+  }, isSuspended);
+  await restartApp(page);
+};

@@ -51,7 +51,7 @@ test('Acceptance check 10: two devices become friends, and a gift of 5 rolls arr
     timeout: 45_000,
   });
   await expect(
-    pageA.getByLabel('5 rolls', { exact: true }).first(),
+    pageA.getByRole('img', { name: '5 rolls', exact: true }),
   ).toBeVisible({
     timeout: 45_000,
   });

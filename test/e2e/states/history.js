@@ -1,11 +1,7 @@
-import {
-  openTab,
-  pressButton,
-  selectOption,
-  setStorageFailing,
-} from '../helpers/app';
+import { openTab, pressButton, selectOption } from '../helpers/app';
 import { storeVisits } from '../helpers/records';
 import { FULLEST_VISIT, TWENTY_VISITS_TODAY } from '../helpers/sampleVisits';
+import { restartWithQueryFault } from '../helpers/standIns';
 import { getVisitRows } from '../helpers/visits';
 
 const openHistory = async (page, ...buttonNames) => {
@@ -57,7 +53,7 @@ export const states = [
   {
     name: 'error',
     steps: async page => {
-      await setStorageFailing(page, 'read', true);
+      await restartWithQueryFault(page);
       await openHistory(page);
     },
   },

@@ -1,11 +1,7 @@
-import {
-  openTab,
-  restartApp,
-  selectOption,
-  setStorageFailing,
-} from '../helpers/app';
+import { openTab, restartApp, selectOption } from '../helpers/app';
 import { storeVisits } from '../helpers/records';
 import { ADVISORY_VISITS } from '../helpers/sampleVisits';
+import { restartWithQueryFault } from '../helpers/standIns';
 
 const openInsights = page => openTab(page, 'Insights');
 
@@ -44,7 +40,7 @@ export const states = [
     name: 'error',
     scenario: 'member',
     steps: async page => {
-      await setStorageFailing(page, 'read', true);
+      await restartWithQueryFault(page);
       await openInsights(page);
     },
   },

@@ -5,7 +5,11 @@ import {
   revealText,
   toggleSwitch,
 } from '../helpers/settings';
-import { suspendApiRequests, suspendStandIn } from '../helpers/standIns';
+import {
+  restartWithQueryFault,
+  suspendApiRequests,
+  suspendStandIn,
+} from '../helpers/standIns';
 
 const revealProgress = (page, name) =>
   page
@@ -13,15 +17,12 @@ const revealProgress = (page, name) =>
     .first()
     .evaluate(element => element.scrollIntoView({ block: 'center' }));
 
-const suspendQueries = page =>
-  suspendStandIn(page, 'database', ['query', 'runTransaction']);
-
 /** A state in which `open(page)` shows a screen whose queries never finish. */
 const createQueryState = (name, open) => ({
   name,
   scenario: 'member',
   steps: async page => {
-    await suspendQueries(page);
+    await restartWithQueryFault(page, { isSuspended: true });
     await open(page);
     await page.getByRole('progressbar').first().waitFor();
   },
