@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { usePlatform } from '../../context/PlatformContext';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useGuardedAction } from '../../hooks/useGuardedAction';
 import { createUntimedDraft } from '../../services/visit/visitDraft';
 import { draftOpened } from '../../store/visit/sessionSlice';
 import { startSession } from '../../store/visit/sessionThunks';
@@ -15,7 +15,7 @@ export const IdleControls = () => {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { haptics, locale } = usePlatform();
-  const start = useAsyncAction(() => {
+  const start = useGuardedAction(() => {
     haptics.playSelection();
     return dispatch(startSession());
   }, 'The timer couldn’t start. Check that your phone has free space, then try again.');

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useGuardedAction } from '../../hooks/useGuardedAction';
 import { cancelSession, finishSession } from '../../store/visit/sessionThunks';
 import { Button } from '../common/Button';
 import { ConfirmDialog } from '../common/ConfirmDialog';
@@ -12,11 +12,11 @@ import { TimerText } from './TimerText';
 export const SessionControls = ({ session }) => {
   const dispatch = useDispatch();
   const [isConfirmingCancel, setIsConfirmingCancel] = useState(false);
-  const finish = useAsyncAction(
+  const finish = useGuardedAction(
     () => dispatch(finishSession()),
     'The timer couldn’t be stopped. Try again.',
   );
-  const cancel = useAsyncAction(
+  const cancel = useGuardedAction(
     () => dispatch(cancelSession()),
     'The visit couldn’t be cancelled. Try again.',
   );

@@ -11,7 +11,7 @@ import { selectOwnedItems } from '../../store/shop/ownedItemsSlice';
 import { buyItem, equipItem, unequipItem } from '../../store/shop/shopThunks';
 import { useIsMember } from '../membership/useIsMember';
 import { useAnnouncement } from '../useAnnouncement';
-import { useAsyncAction } from '../useAsyncAction';
+import { useGuardedAction } from '../useGuardedAction';
 import { useEquippedItems } from './useEquippedItems';
 
 const ITEM_THUNKS = { buy: buyItem, equip: equipItem, remove: unequipItem };
@@ -44,7 +44,7 @@ export const useShop = () => {
   const action = isJustBought ? 'none' : getItemAction(selectedItem);
   useAnnouncement(isJustBought ? `${selectedItem.name} is yours.` : null);
 
-  const { run, error, clearError } = useAsyncAction(async () => {
+  const { run, error, clearError } = useGuardedAction(async () => {
     if (action === 'join') {
       navigation.navigate('Membership');
       return;

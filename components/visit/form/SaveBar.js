@@ -1,7 +1,7 @@
 import { useFormContext } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { usePlatform } from '../../../context/PlatformContext';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useGuardedAction } from '../../../hooks/useGuardedAction';
 import { spacing } from '../../../theme';
 import { Button } from '../../common/Button';
 import { FieldError } from '../../common/FieldError';
@@ -24,7 +24,7 @@ export const SaveBar = ({ title, onSave, onInvalid }) => {
     onInvalid(errors);
   };
 
-  const submit = useAsyncAction(
+  const submit = useGuardedAction(
     () => handleSubmit(saveFields, reportErrors)(),
     SAVE_FAILURE_MESSAGE,
   );
