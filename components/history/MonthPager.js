@@ -8,7 +8,7 @@ import { MonthPage } from './MonthPage';
 export const MonthPager = ({ month, maxMonth, selectedDate, ...handlers }) => {
   // Shared, so that a swipe on one calendar slides the next one in.
   const [translateX] = useState(() => new Animated.Value(0));
-  // Pages learn of a switch after its frame, which then re-renders neither of them.
+  // `isActive` is deferred, so the urgent render skips the memoised pages.
   const activeMonth = useDeferredValue(month);
   const months = useMemo(
     () =>

@@ -98,6 +98,8 @@ export const VisitList = ({
         </QueryContent>
       }
       stickySectionHeadersEnabled
+      // iOS ignores a tap on the status bar if several scroll views accept it.
+      scrollsToTop={isActive}
       initialNumToRender={INITIAL_ITEM_COUNT}
       maxToRenderPerBatch={INITIAL_ITEM_COUNT}
       windowSize={isActive ? 3 : 1}

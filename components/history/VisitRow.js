@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
 import { hasHiddenShade } from '../../constants/urineFlags';
 import { useFormatters } from '../../hooks/useFormatters';
 import {
@@ -7,6 +8,7 @@ import {
   listVisitFacts,
   listVisitTitles,
 } from '../../services/history/historyText';
+import { prefetchVisit } from '../../store/visit/visitApi';
 import { colors, radii, spacing } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
@@ -34,10 +36,12 @@ const VisitArt = ({ visit: { bristol, urineColour, urineFlags } }) => (
 );
 
 export const VisitRow = memo(({ visit, onPress }) => {
+  const dispatch = useDispatch();
   const startTime = useFormatters().formatStartTime(visit);
   return (
     <Touchable
       label={getVisitLabel(visit, startTime)}
+      onPressIn={() => dispatch(prefetchVisit(visit.id))}
       onPress={() => onPress(visit.id)}
       style={styles.row}
     >

@@ -18,6 +18,9 @@ const { endpoints } = localApi.injectEndpoints({
   }),
 });
 
+export const prefetchVisit = visitId =>
+  localApi.util.prefetch('getVisit', visitId, {});
+
 export const useGetVisitQuery = createQueryHook(endpoints.getVisit);
 export const useGetDaySummaryQuery = createQueryHook(endpoints.getDaySummary);
 export const useGetFormDefaultsQuery = createQueryHook(

@@ -1,11 +1,16 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { VisitDetailScreen } from '../../../screens/VisitDetailScreen';
 import { deleteVisit } from '../../../services/visit/visitService';
 import { createTestPlatform } from '../../helpers/createTestPlatform';
 import { silenceWarnings } from '../../helpers/logging';
-import { enterText, press, renderComponent } from '../../helpers/renderApp';
+import {
+  enterText,
+  press,
+  renderComponent,
+  waitUntilIdle,
+} from '../../helpers/renderApp';
 import { listAllVisits, seedVisits } from '../../helpers/visits';
 import { openHistory, queryMonthTitle, queryRows } from './helpers';
 
@@ -16,6 +21,18 @@ const openVisit = async visitOptions => {
   await press(/^Visit at /);
   return platform;
 };
+
+test('a visit is read while its row is pressed', async () => {
+  const { database } = await openHistory([{}]);
+  fireEvent(screen.getByLabelText(/^Visit at /), 'pressIn');
+  await waitUntilIdle();
+  const query = jest.spyOn(database, 'query');
+
+  await press(/^Visit at /);
+
+  expect(screen.getByLabelText('Edit visit')).toBeOnTheScreen();
+  expect(query).not.toHaveBeenCalled();
+});
 
 test('shows everything that was recorded', async () => {
   await openVisit({
