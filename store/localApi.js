@@ -45,5 +45,5 @@ const selectFromResult = ({ data, currentData, error, isError }) => ({
  * Returns the hook of a query `endpoint`. Its result has no status fields, so a
  * refetch causes a render only when it changes the data or fails.
  */
-export const createQueryHook = endpoint => argument =>
-  endpoint.useQuery(argument, { selectFromResult });
+export const createQueryHook = endpoint => (argument, options) =>
+  endpoint.useQuery(argument, { ...options, selectFromResult });

@@ -6,8 +6,7 @@ import { refreshWallet } from './walletSlice';
 
 const { invalidateTags } = localApi.util;
 
-/** Repeats every query except Bathroom's figures. */
-export const refetchRecords = () => invalidateTags([RECORDS_TAG]);
+export const invalidateRecordsTag = () => invalidateTags([RECORDS_TAG]);
 
 /** Dispatch after a write of only rolls or owned items. Never rejects. */
 export const refreshRolls = () => async dispatch => {
@@ -32,5 +31,5 @@ export const refreshRecords = () => (dispatch, getState) => {
 export const registerRefreshListener = startListening =>
   startListening({
     predicate: createRisingPredicate(state => !selectIsDraftOpen(state)),
-    effect: (_, { dispatch }) => dispatch(refetchRecords()),
+    effect: (_, { dispatch }) => dispatch(invalidateRecordsTag()),
   });

@@ -1,7 +1,7 @@
 import { StyleSheet, Text } from 'react-native';
 import { colors, typography } from '../../theme';
 
-/** `variant` is a key of `typography`; `color` is a key of `colors`. */
+/** `variant` is a key of `typography`, `color` a key of `colors`, and `align` 'center' or 'right'. */
 export const AppText = ({
   variant = 'body',
   color = 'textPrimary',

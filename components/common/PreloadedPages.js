@@ -5,9 +5,10 @@ import { useDeferredFocus } from '../../hooks/useDeferredFocus';
 const NO_KEYS = [];
 
 /**
- * Shows `renderPage(activeKey)`. While the screen is focused, the other `pageKeys` are
- * mounted off screen in an interruptible render, so switching to one renders nothing new.
+ * Shows `renderPage(activeKey)`. While the screen is focused, the other `pageKeys`
+ * are mounted off screen in an interruptible render, so a switch only moves a page.
  * `pageKeys` must keep its identity between renders, and pages should be memoised.
+ * `style` applies to both the container and the active page.
  */
 export const PreloadedPages = ({ activeKey, pageKeys, renderPage, style }) => {
   const isFocused = useDeferredFocus();

@@ -4,7 +4,7 @@ import {
   useGetDailyCountsQuery,
   useGetStreaksQuery,
 } from '../../store/insights/insightsApi';
-import { refetchRecords } from '../../store/refreshRecords';
+import { invalidateRecordsTag } from '../../store/refreshRecords';
 import { QueryError } from '../common/QueryError';
 
 /**
@@ -20,7 +20,7 @@ export const InsightsFailureBoundary = ({ range, children }) => {
     <QueryError
       title="Your insights couldn’t be loaded"
       error={countsQuery.error}
-      onRetry={() => dispatch(refetchRecords())}
+      onRetry={() => dispatch(invalidateRecordsTag())}
     />
   ) : (
     children

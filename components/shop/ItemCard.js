@@ -27,7 +27,6 @@ const CardContent = ({ item }) => {
   return (
     <>
       <View>
-        {' '}
         <ItemArt itemId={item.id} type={item.type} />
         {item.memberOnly && <MemberBadge style={styles.badge} />}
       </View>
