@@ -22,42 +22,12 @@ const getOwnership = ({ isEquipped, isOwned, isLocked }) => {
     : null;
 };
 
-const CardContent = ({ item }) => {
-  const ownership = getOwnership(item);
-  return (
-    <>
-      <View>
-        <ItemArt itemId={item.id} type={item.type} />
-        {item.memberOnly && <MemberBadge style={styles.badge} />}
-      </View>
-      <View style={styles.details}>
-        <AppText variant="label" maxFontSizeMultiplier={1.5}>
-          {item.name}
-        </AppText>
-        <View style={styles.status}>
-          {ownership ? (
-            <Icon name={ownership.icon} size={18} color={ownership.color} />
-          ) : (
-            <RollIcon size={18} />
-          )}
-          <AppText
-            variant="captionBold"
-            color={ownership?.color}
-            maxFontSizeMultiplier={1.5}
-          >
-            {ownership?.text ?? formatInteger(item.priceRolls)}
-          </AppText>
-        </View>
-      </View>
-    </>
-  );
-};
-
 /** Takes the item's fields as props, so that it re-renders only when its own status changes. */
 export const ItemCard = memo(({ isSelected, onSelect, ...item }) => {
+  const ownership = getOwnership(item);
   const labelParts = [
     item.name,
-    getOwnership(item)?.text ?? formatCount(item.priceRolls, 'roll'),
+    ownership?.text ?? formatCount(item.priceRolls, 'roll'),
     item.memberOnly && 'members only',
   ];
 
@@ -70,7 +40,29 @@ export const ItemCard = memo(({ isSelected, onSelect, ...item }) => {
         onPress={() => onSelect(item.id)}
         style={[styles.card, isSelected && styles.selectedCard]}
       >
-        <CardContent item={item} />
+        <View>
+          <ItemArt itemId={item.id} type={item.type} />
+          {item.memberOnly && <MemberBadge style={styles.badge} />}
+        </View>
+        <View style={styles.details}>
+          <AppText variant="label" maxFontSizeMultiplier={1.5}>
+            {item.name}
+          </AppText>
+          <View style={styles.status}>
+            {ownership ? (
+              <Icon name={ownership.icon} size={18} color={ownership.color} />
+            ) : (
+              <RollIcon size={18} />
+            )}
+            <AppText
+              variant="captionBold"
+              color={ownership?.color}
+              maxFontSizeMultiplier={1.5}
+            >
+              {ownership?.text ?? formatInteger(item.priceRolls)}
+            </AppText>
+          </View>
+        </View>
       </Touchable>
     </View>
   );
