@@ -3,7 +3,7 @@ import { ISLAND_SKINS } from '../../constants/islandSkins';
 import { usePlatform } from '../../context/PlatformContext';
 import { useMemberSetting } from '../../hooks/membership/useMemberSetting';
 import { useEquippedItems } from '../../hooks/shop/useEquippedItems';
-import { useSettings } from '../../hooks/useSettings';
+import { useSetting } from '../../hooks/useSettings';
 import { resolveIslandSkin } from '../../services/extensions/islandSkin';
 import { spacing } from '../../theme';
 import { SettingsSection } from '../settings/SettingsSection';
@@ -15,7 +15,7 @@ export const IslandSkinSection = () => {
   const { companionId } = useEquippedItems();
   const { isMember, isOptionLocked, selectOption } =
     useMemberSetting('islandSkin');
-  const activeSkin = resolveIslandSkin(useSettings().islandSkin, isMember);
+  const activeSkin = resolveIslandSkin(useSetting('islandSkin'), isMember);
   const memberText = isMember ? '' : ' Skins with a crown are for members.';
 
   return (

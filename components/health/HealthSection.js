@@ -1,12 +1,12 @@
 import { usePlatform } from '../../context/PlatformContext';
-import { useChangeSettings, useSettings } from '../../hooks/useSettings';
+import { useChangeSettings, useSetting } from '../../hooks/useSettings';
 import { SwitchRow } from '../common/SwitchRow';
 import { SettingsSection } from '../settings/SettingsSection';
 import { HealthSwitch } from './HealthSwitch';
 
 export const HealthSection = () => {
   const { health } = usePlatform();
-  const { healthPromptOn } = useSettings();
+  const healthPromptOn = useSetting('healthPromptOn');
   const changeSettings = useChangeSettings();
 
   return (

@@ -1,7 +1,7 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { usePlatform } from '../../context/PlatformContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useSettings } from '../../hooks/useSettings';
+import { useSetting } from '../../hooks/useSettings';
 import { selectIsHealthDenied } from '../../store/health/healthSlice';
 import { setHealthOn } from '../../store/health/healthThunks';
 import { FieldError } from '../common/FieldError';
@@ -11,7 +11,7 @@ import { SwitchRow } from '../common/SwitchRow';
 export const HealthSwitch = () => {
   const dispatch = useDispatch();
   const { health } = usePlatform();
-  const { healthOn } = useSettings();
+  const healthOn = useSetting('healthOn');
   const isDenied = useSelector(selectIsHealthDenied);
   const { run, isBusy, error } = useAsyncAction(
     isOn => dispatch(setHealthOn(isOn)),

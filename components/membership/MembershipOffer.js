@@ -1,6 +1,7 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
-import { colors, COMPACT_FONT_SCALE, spacing } from '../../theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { colors, spacing } from '../../theme';
 import { SpotIllustration } from '../art/SpotIllustration';
 import { AppText } from '../common/AppText';
 import { Deferred } from '../common/Deferred';
@@ -24,7 +25,7 @@ const RenewalTerms = () => (
 /** What a non-member sees. `billing` is the result of `useBillingActions`. */
 export const MembershipOffer = ({ billing }) => {
   const isCompact = useIsCompactLayout();
-  const hasLargeText = useWindowDimensions().fontScale > COMPACT_FONT_SCALE;
+  const isLargeText = useIsLargeText();
 
   const checkout = (
     <View style={!isCompact && styles.pinnedCheckout}>
@@ -60,7 +61,7 @@ export const MembershipOffer = ({ billing }) => {
     <>
       <ScrollContent>
         <View style={styles.hero}>
-          {!hasLargeText && (
+          {!isLargeText && (
             <SpotIllustration name="membership" size={isCompact ? 88 : 112} />
           )}
           <View style={styles.heroText}>

@@ -5,7 +5,7 @@ import {
   MIN_LONG_SIT_MINUTES,
 } from '../../constants/settings';
 import { usePlatform } from '../../context/PlatformContext';
-import { useChangeSettings, useSettings } from '../../hooks/useSettings';
+import { useChangeSettings, useSetting } from '../../hooks/useSettings';
 import { colors, COMPACT_FONT_SCALE, radii } from '../../theme';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
@@ -13,7 +13,7 @@ import { OptionRow } from './OptionRow';
 
 export const LongSitStepper = () => {
   const { haptics } = usePlatform();
-  const { longSitMin } = useSettings();
+  const longSitMin = useSetting('longSitMin');
   const changeSettings = useChangeSettings();
 
   const saveMinutes = minutes => {

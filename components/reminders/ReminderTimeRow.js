@@ -1,11 +1,11 @@
 import { usePlatform } from '../../context/PlatformContext';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useChangeSettings, useSettings } from '../../hooks/useSettings';
+import { useChangeSettings, useSetting } from '../../hooks/useSettings';
 import { OptionRow } from './OptionRow';
 
 export const ReminderTimeRow = () => {
   const { DateTimeField } = usePlatform();
-  const { remindTime } = useSettings();
+  const remindTime = useSetting('remindTime');
   const changeSettings = useChangeSettings();
   const { formatTime } = useFormatters();
 

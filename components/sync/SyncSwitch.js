@@ -1,7 +1,7 @@
 import { useDispatch } from 'react-redux';
 import { usePlatform } from '../../context/PlatformContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useSettings } from '../../hooks/useSettings';
+import { useSetting } from '../../hooks/useSettings';
 import { turnOffSync, turnOnSync } from '../../store/sync/syncThunks';
 import { FieldError } from '../common/FieldError';
 import { SwitchRow } from '../common/SwitchRow';
@@ -9,7 +9,7 @@ import { SwitchRow } from '../common/SwitchRow';
 export const SyncSwitch = () => {
   const dispatch = useDispatch();
   const { cloudKit } = usePlatform();
-  const { syncOn } = useSettings();
+  const syncOn = useSetting('syncOn');
   const { run, isBusy, error } = useAsyncAction(
     isOn => dispatch(isOn ? turnOnSync() : turnOffSync()),
     'That setting couldn’t be saved. Try again.',
